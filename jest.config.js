@@ -1,0 +1,44 @@
+// Without this, jest-expo replaces fetch with a stub that resolves without sending a request.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+/** Name prefixes of dependencies that ship only ES modules or untranspiled React Native code. */
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@bacons',
+  '@fortawesome/react-native',
+  '@mapbox',
+  '@rnmapbox',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'kdbush',
+  'pbf',
+  'quick',
+  'rbush',
+  'supercluster',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/.*/dist/'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiledPackages.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
