@@ -1,0 +1,49 @@
+import * as z from 'zod';
+
+import type { DayIndexEntry, Feed, ReportedEvent } from './api';
+import { zDayIndexEntry, zEventKind, zFront, zReportedEvent, zStrait } from './generated/zod.gen';
+
+/** Receives the reason why a record was skipped. */
+export type LogWarning = (message: string) => void;
+
+export const eventSchema = zReportedEvent.extend({ kind: zEventKind.catch('other') });
+
+const listSchema = z.array(z.unknown());
+const feedSchema = z.object({ events: listSchema, fronts: listSchema, straits: listSchema });
+
+/** Returns the valid records of a list and logs each other one. Throws when body is not a list. */
+export function parseRecords<Parsed>(
+  schema: z.ZodType<Parsed>,
+  body: unknown,
+  logWarning: LogWarning,
+): Parsed[] {
+  return listSchema.parse(body).flatMap((record, index) => {
+    const result = schema.safeParse(record);
+    if (result.success) return [result.data];
+    logWarning(`Skipped record at index ${index}: ${z.prettifyError(result.error)}`);
+    return [];
+  });
+}
+
+/** Throws when every event is malformed, so that a broken response never reads as a quiet day. */
+export function parseEvents(body: unknown, logWarning: LogWarning): ReportedEvent[] {
+  const records = listSchema.parse(body);
+  const events = parseRecords(eventSchema, records, logWarning);
+  if (records.length > 0 && events.length === 0) {
+    throw new Error(`All ${records.length} events in the response are malformed`);
+  }
+  return events;
+}
+
+export function parseFeed(body: unknown, logWarning: LogWarning): Feed {
+  const { events, fronts, straits } = feedSchema.parse(body);
+  return {
+    events: parseEvents(events, logWarning),
+    fronts: parseRecords(zFront, fronts, logWarning),
+    straits: parseRecords(zStrait, straits, logWarning),
+  };
+}
+
+export function parseDayIndex(body: unknown, logWarning: LogWarning): DayIndexEntry[] {
+  return parseRecords(zDayIndexEntry, body, logWarning);
+}

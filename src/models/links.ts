@@ -1,0 +1,27 @@
+import type { FrontId } from './api';
+
+export const APP_LINK_PREFIX = 'groundtrack://';
+
+export function buildReplayLink(eventId: string): string {
+  return `${APP_LINK_PREFIX}replay/${encodeURIComponent(eventId)}`;
+}
+
+export function buildFeedLink(frontId?: FrontId): string {
+  return frontId ? `${APP_LINK_PREFIX}feed/${frontId}` : `${APP_LINK_PREFIX}feed`;
+}
+
+export const WIDGET_SETTINGS_LINK = `${APP_LINK_PREFIX}settings/widgets`;
+
+/** Returns the web address of an event, which opens the app where it is installed. */
+export function buildShareUrl(serverUrl: string, eventId: string): string {
+  return `${serverUrl}/e/${encodeURIComponent(eventId)}`;
+}
+
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
+
+/** Returns the host of an HTTP(S) URL without "www.". */
+export function getDisplayHost(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}

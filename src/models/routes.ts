@@ -1,0 +1,14 @@
+import type { ReportedEvent } from './api';
+
+export interface ReplayParams {
+  eventId?: string;
+  /** Shown when the event cannot be fetched. Only a notification supplies it. */
+  fallbackEvent?: ReportedEvent;
+}
+
+/** The parameters of every screen. Each tab's stack registers some of them. */
+export type ScreenParams = {
+  Globe: ReplayParams | undefined;
+};
+
+export type TabName = 'GlobeTab';

@@ -1,0 +1,34 @@
+/** What the app needs from the device. The entry point supplies the implementations. */
+import type { LogWarning } from '@/models/apiParsing';
+
+export interface AppConfig {
+  /** The server's address, without a trailing slash. */
+  apiBaseUrl: string;
+  globeUrl: string;
+  version: string;
+}
+
+export interface Clock {
+  getNowMs(): number;
+  /** Returns the device's current IANA time zone. */
+  getTimeZone(): string;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface DeviceServices {
+  config: AppConfig;
+  clock: Clock;
+  storage: KeyValueStorage;
+  /** Writes to the device's own log. Nothing is sent anywhere. */
+  logWarning: LogWarning;
+  openBrowser: (url: string) => Promise<void>;
+  playHaptic: () => void;
+  onReconnect: (listener: () => void) => Unsubscribe;
+}

@@ -1,0 +1,87 @@
+import { type AxiosResponse, create, HttpStatusCode } from 'axios';
+
+import type { DayIndexEntry, Feed, ReportedEvent } from '@/models/api';
+import {
+  eventSchema,
+  type LogWarning,
+  parseDayIndex,
+  parseEvents,
+  parseFeed,
+} from '@/models/apiParsing';
+import { zRetraction } from '@/models/generated/zod.gen';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface TaggedBody<Body> {
+  body: Body;
+  etag: string | null;
+}
+
+/** Resolves to null when etag is still current. */
+export type ConditionalFetch<Body> = (etag: string | null) => Promise<TaggedBody<Body> | null>;
+
+export type EventLookup =
+  | { status: 'found'; event: ReportedEvent }
+  | { status: 'retracted'; note: string }
+  | { status: 'unknown' };
+
+/** Every method rejects on a timeout, a network error, an unexpected status or a malformed body. */
+export interface FeedClient {
+  fetchFeed: ConditionalFetch<Feed>;
+  fetchDayIndex: ConditionalFetch<DayIndexEntry[]>;
+  fetchDay: (fileKey: string) => Promise<ReportedEvent[]>;
+  fetchEvent: (eventId: string) => Promise<EventLookup>;
+}
+
+export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedClient {
+  const httpClient = create({ baseURL: baseUrl, withCredentials: false });
+
+  async function sendRequest(
+    path: string,
+    otherStatuses: number[] = [],
+    etag: string | null = null,
+  ): Promise<AxiosResponse<unknown>> {
+    // On iOS the timeout option of axios limits only idle time, not the whole request.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return await httpClient.get(path, {
+        signal: controller.signal,
+        headers: etag ? { 'If-None-Match': etag } : {},
+        validateStatus: (status) => status === HttpStatusCode.Ok || otherStatuses.includes(status),
+      });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function fetchIfChanged<Body>(
+    path: string,
+    etag: string | null,
+    parseBody: (body: unknown, logWarning: LogWarning) => Body,
+  ): Promise<TaggedBody<Body> | null> {
+    const response = await sendRequest(path, etag ? [HttpStatusCode.NotModified] : [], etag);
+    if (response.status === HttpStatusCode.NotModified) return null;
+    return { body: parseBody(response.data, logWarning), etag: response.headers.etag ?? null };
+  }
+
+  return {
+    fetchFeed: (etag) => fetchIfChanged('/feed', etag, parseFeed),
+    fetchDayIndex: (etag) => fetchIfChanged('/days/index.json', etag, parseDayIndex),
+    async fetchDay(fileKey) {
+      const response = await sendRequest(`/days/${encodeURIComponent(fileKey)}.json`);
+      return parseEvents(response.data, logWarning);
+    },
+    async fetchEvent(eventId) {
+      const { status, data } = await sendRequest(`/events/${encodeURIComponent(eventId)}.json`, [
+        HttpStatusCode.NotFound,
+        HttpStatusCode.Gone,
+      ]);
+      if (status === HttpStatusCode.NotFound) return { status: 'unknown' };
+      if (status === HttpStatusCode.Gone) {
+        return { status: 'retracted', note: zRetraction.parse(data).note };
+      }
+      return { status: 'found', event: eventSchema.parse(data) };
+    },
+  };
+}
