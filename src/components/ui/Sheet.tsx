@@ -1,0 +1,63 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+
+import { colors, radii } from '@/constants/theme';
+
+export { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
+
+interface SheetProps<Content> {
+  /** The sheet is open while content is not null. Pass a stable reference, such as state. */
+  content: Content | null;
+  renderContent: (content: Content) => ReactNode;
+  onClose: () => void;
+}
+
+export function Sheet<Content>({
+  content,
+  renderContent,
+  onClose,
+}: SheetProps<Content>): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const isOpen = content !== null;
+
+  // The last content stays rendered during the closing animation.
+  const [visibleContent, setVisibleContent] = useState(content);
+  if (isOpen && content !== visibleContent) setVisibleContent(content);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    if (isOpen) sheet?.show();
+    else if (sheet?.isOpen()) sheet.hide();
+  }, [isOpen]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      defaultOverlayOpacity={0.1}
+      backdropProps={{ role: 'button', 'aria-label': t('close') }}
+      containerStyle={styles.container}
+      indicatorStyle={styles.indicator}
+      onClose={onClose}
+    >
+      <View style={{ maxHeight: height * 0.8 }}>
+        {visibleContent !== null && renderContent(visibleContent)}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.cardOutline,
+    backgroundColor: colors.screen,
+  },
+  indicator: { width: 40, height: 5, marginVertical: 9, backgroundColor: '#5C6166' },
+});

@@ -1,0 +1,75 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { EventScene } from '@/models/eventScene';
+
+import type { ScreenProps } from '../screenProps';
+import { BottomControls } from './BottomControls';
+import { DayList } from './DayList';
+import { EVENT_SHEET_HEIGHT_RATIO } from './EventSheetContent';
+import { GlobeSheet } from './GlobeSheet';
+import { TopControls } from './TopControls';
+import type { GlobeStatus } from './useGlobeBridge';
+import { useGlobeState } from './useGlobeState';
+import { useReplayLink } from './useReplayLink';
+import { WebGlobe } from './WebGlobe';
+
+const SHEET_HANDLE_HEIGHT = 24;
+
+export function GlobeScreen({ route }: ScreenProps<'Globe'>): ReactNode {
+  const state = useGlobeState();
+  const [globeStatus, setGlobeStatus] = useState<GlobeStatus>('loading');
+  useReplayLink(route.params, state, globeStatus !== 'loading');
+
+  const safeArea = useSafeAreaInsets();
+  const tabBarHeight = useBottomTabBarHeight();
+  const cardHeight = useWindowDimensions().height * EVENT_SHEET_HEIGHT_RATIO;
+  const sheetOverlap = cardHeight + SHEET_HANDLE_HEIGHT + safeArea.bottom - tabBarHeight;
+  const [top, setTop] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const bottom = state.sheet?.type === 'event' ? sheetOverlap : controlsHeight;
+  const insets = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
+
+  const { selectedDate } = state.datePicker;
+  const scene: EventScene = {
+    events: state.events,
+    selectedEventId: state.selectedEvent?.id ?? null,
+    playback: state.replay.playback,
+    insets,
+  };
+
+  return (
+    <View style={styles.screen}>
+      <View aria-hidden={state.viewMode === 'list'} style={StyleSheet.absoluteFill}>
+        <WebGlobe
+          scene={scene}
+          isLoading={globeStatus === 'loading'}
+          onTapEvents={state.openEvents}
+          onStatusChange={setGlobeStatus}
+        />
+      </View>
+      {state.viewMode === 'list' && (
+        <DayList key={selectedDate} day={state.day} insets={insets} onOpenEvent={state.openEvent} />
+      )}
+      <View
+        style={[styles.top, { paddingTop: safeArea.top + 8 }]}
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+      >
+        <TopControls
+          date={selectedDate}
+          onOpenCalendar={() => state.openSheet({ type: 'calendar' })}
+          onOpenLegend={() => state.openSheet({ type: 'legend' })}
+        />
+      </View>
+      <BottomControls state={state} onHeightChange={setControlsHeight} />
+      <GlobeSheet state={state} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: { gap: 8, paddingHorizontal: 12, paddingBottom: 8, pointerEvents: 'box-none' },
+});
