@@ -1,1 +1,3 @@
-DROP TABLE events;
+DROP TABLE revisions, import_state, straits, events;
+
+DROP FUNCTION insert_revision;

@@ -3,47 +3,64 @@ package main
 
 import (
 	"context"
-	"net/http"
+	"errors"
+	"log/slog"
 	"os"
-	"time"
+	"os/signal"
+	"syscall"
 
 	"github.com/spf13/cobra"
 
-	"groundtrack/server/internal/editorial"
-	"groundtrack/server/internal/httpapi"
 	"groundtrack/server/internal/postgres"
-	"groundtrack/server/internal/snapshot"
 )
 
 func main() {
-	ctx := context.Background()
-	store, err := postgres.Open(ctx, os.Getenv("DATABASE_URL"))
-	cobra.CheckErr(err)
-	defer store.Close()
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// The first signal starts a graceful shutdown. A second one ends the process.
+	context.AfterFunc(ctx, stop)
+	cobra.CheckErr(newRootCommand().ExecuteContext(ctx))
+}
 
-	root := &cobra.Command{Use: "groundtrack"}
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:           "groundtrack",
+		Short:         "Serve and edit Groundtrack's archive of published reports",
+		Long:          "Serve and edit Groundtrack's archive of published reports.\nEvery command needs PostgreSQL's address in DATABASE_URL.",
+		SilenceErrors: true,
+		// Usage helps after a wrong argument, not after a failure of the command itself.
+		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
+	}
 	root.AddCommand(
-		&cobra.Command{Use: "migrate", RunE: func(*cobra.Command, []string) error { return store.Migrate() }},
-		&cobra.Command{Use: "publish PATH", Args: cobra.ExactArgs(1), RunE: func(_ *cobra.Command, paths []string) error {
-			file, err := editorial.ReadFile(paths[0])
-			if err != nil {
-				return err
-			}
-			return store.PublishEvents(ctx, file.Events)
-		}},
-		&cobra.Command{Use: "serve", RunE: func(*cobra.Command, []string) error {
-			events, err := store.LoadEvents(ctx)
-			if err != nil {
-				return err
-			}
-			current, err := snapshot.Build(events, time.Now())
-			if err != nil {
-				return err
-			}
-			handler := httpapi.NewHandler(func() *snapshot.Snapshot { return current }, os.Getenv("WEBSITE_DIRECTORY"))
-			server := &http.Server{Addr: os.Getenv("LISTEN_ADDRESS"), Handler: handler, ReadHeaderTimeout: 5 * time.Second}
-			return server.ListenAndServe()
-		}},
+		newServeCommand(),
+		newMigrateCommand(),
+		newPublishCommand(),
+		newRetractCommand(),
+		newExportCommand(),
+		newListCommand(),
 	)
-	cobra.CheckErr(root.Execute())
+	return root
+}
+
+func openStore(ctx context.Context) (*postgres.Store, error) {
+	databaseURL := os.Getenv("DATABASE_URL")
+	if databaseURL == "" {
+		return nil, errors.New("DATABASE_URL is required, such as postgres://user:password@localhost:5432/groundtrack")
+	}
+	return postgres.Open(ctx, databaseURL)
+}
+
+// runWithStore adapts run to cobra's RunE, with a store that is open for the duration of the call.
+func runWithStore(run func(command *cobra.Command, store *postgres.Store, arguments []string) error) func(*cobra.Command, []string) error {
+	return func(command *cobra.Command, arguments []string) error {
+		store, err := openStore(command.Context())
+		if err != nil {
+			return err
+		}
+		defer store.Close()
+		return run(command, store, arguments)
+	}
+}
+
+func newLogger(command *cobra.Command) *slog.Logger {
+	return slog.New(slog.NewTextHandler(command.ErrOrStderr(), nil))
 }

@@ -36,21 +36,11 @@ var frontDefinitions = []Front{
 	{ID: FrontEastCongo, Name: "Eastern Congo", BBox: [4]float64{25, -6, 32, 4}},
 }
 
-// SummarizeFronts counts events per front over the seven complete UTC days before now.
-func SummarizeFronts(events []Event, now time.Time) []Front {
-	const day = 24 * time.Hour
-	windowEnd := now.UTC().Truncate(day)
-	windowStart := windowEnd.Add(-7 * day)
-
-	fronts := make([]Front, 0, len(frontDefinitions))
-	for _, front := range frontDefinitions {
-		for _, e := range events {
-			if e.Theater == front.ID && !e.OccurredAt.Before(windowStart) && e.OccurredAt.Before(windowEnd) {
-				front.Counts7d[e.OccurredAt.Sub(windowStart)/day]++
-			}
-		}
-		front.Trend = ComputeTrend(front.Counts7d)
-		fronts = append(fronts, front)
+// ListFrontIDs returns the seven fronts in display order.
+func ListFrontIDs() []FrontID {
+	ids := make([]FrontID, len(frontDefinitions))
+	for index, front := range frontDefinitions {
+		ids[index] = front.ID
 	}
-	return fronts
+	return ids
 }

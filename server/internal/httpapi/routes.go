@@ -2,77 +2,80 @@
 package httpapi
 
 import (
-	"encoding/json"
+	"log/slog"
 	"net/http"
-	"strings"
-	"time"
+	"runtime/debug"
 
+	"groundtrack/server/internal/payload"
 	"groundtrack/server/internal/snapshot"
+	"groundtrack/server/internal/website"
 )
 
-// NewHandler returns the route table. getSnapshot returns the current snapshot.
-func NewHandler(getSnapshot func() *snapshot.Snapshot, websiteDirectory string) http.Handler {
+// Options holds the dependencies of the routes.
+type Options struct {
+	// GetSnapshot returns nil until a snapshot is loaded.
+	GetSnapshot func() *snapshot.Snapshot
+	// Website is nil when only the API is served.
+	Website *website.Files
+	// PublicURL is the website's origin without a trailing slash, or empty.
+	PublicURL string
+	// AssociationFiles is keyed by URL path.
+	AssociationFiles map[string]payload.Payload
+	Logger           *slog.Logger
+}
+
+type handler struct {
+	Options
+	mux *http.ServeMux
+}
+
+// NewHandler returns the route table.
+func NewHandler(options Options) http.Handler {
 	mux := http.NewServeMux()
-	mux.HandleFunc("GET /feed", func(w http.ResponseWriter, r *http.Request) {
-		writeBody(w, r, getSnapshot().Feed)
-	})
-	mux.HandleFunc("GET /days/index.json", func(w http.ResponseWriter, r *http.Request) {
-		writeBody(w, r, getSnapshot().DayIndex)
-	})
-	mux.HandleFunc("GET /days/{file}", func(w http.ResponseWriter, r *http.Request) {
-		fileKey := strings.TrimSuffix(r.PathValue("file"), ".json")
-		day, found := getSnapshot().Days[fileKey[:min(len(fileKey), len(time.DateOnly))]]
-		switch {
-		case !found:
-			writeNotFound(w)
-		case day.FileKey != fileKey:
-			http.Redirect(w, r, "/days/"+day.FileKey+".json", http.StatusTemporaryRedirect)
-		default:
-			writeBody(w, r, day.Body)
-		}
-	})
-	mux.HandleFunc("GET /events/{file}", func(w http.ResponseWriter, r *http.Request) {
-		body, found := getSnapshot().Events[strings.TrimSuffix(r.PathValue("file"), ".json")]
-		if !found {
-			writeNotFound(w)
-			return
-		}
-		writeBody(w, r, body)
-	})
-	mux.HandleFunc("OPTIONS /", func(w http.ResponseWriter, _ *http.Request) {
-		w.Header().Set("Access-Control-Allow-Headers", "If-None-Match")
-		w.WriteHeader(http.StatusNoContent)
-	})
-	if websiteDirectory != "" {
-		mux.Handle("GET /", http.FileServer(http.Dir(websiteDirectory)))
+	h := &handler{Options: options, mux: mux}
+
+	mux.HandleFunc("GET /feed", h.requireSnapshot(serveFeed))
+	mux.HandleFunc("GET /days/index.json", h.requireSnapshot(serveDayIndex))
+	mux.HandleFunc("GET /days/{file}", h.requireSnapshot(serveDay))
+	mux.HandleFunc("GET /events/{file}", h.requireSnapshot(serveEvent))
+	mux.HandleFunc("GET /search/{file}", h.requireSnapshot(serveSearchYear))
+	mux.HandleFunc("GET /healthz", serveLiveness)
+	mux.HandleFunc("GET /readyz", h.requireSnapshot(serveReadiness))
+	mux.HandleFunc("OPTIONS /", servePreflight)
+	for path, file := range options.AssociationFiles {
+		mux.HandleFunc("GET "+path, func(w http.ResponseWriter, r *http.Request) {
+			writePayload(w, r, file, contentTypeJSON, cacheRevalidate)
+		})
 	}
-	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		w.Header().Set("Access-Control-Allow-Origin", "*")
-		w.Header().Set("Access-Control-Expose-Headers", "ETag")
-		mux.ServeHTTP(w, r)
-	})
+	if options.Website == nil {
+		mux.HandleFunc("GET /", serveUnknownRoute)
+	} else {
+		mux.HandleFunc("GET /e/{eventId}", h.serveEventPage)
+		mux.HandleFunc("GET /", h.serveWebsiteFile)
+	}
+	return h
 }
 
-func writeBody(w http.ResponseWriter, r *http.Request, body snapshot.Body) {
-	etag := `W/"` + body.Hash + `"`
-	w.Header().Set("ETag", etag)
-	w.Header().Set("Cache-Control", "no-cache")
-	w.Header().Set("Vary", "Accept-Encoding")
-	if r.Header.Get("If-None-Match") == etag {
-		w.WriteHeader(http.StatusNotModified)
-		return
-	}
-	w.Header().Set("Content-Type", "application/json")
-	content := body.JSON
-	if strings.Contains(r.Header.Get("Accept-Encoding"), "gzip") {
-		w.Header().Set("Content-Encoding", "gzip")
-		content = body.Gzip
-	}
-	_, _ = w.Write(content)
+func (h *handler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
+	// net/http would log a panic together with the client's address.
+	defer func() {
+		if cause := recover(); cause != nil {
+			h.Logger.ErrorContext(r.Context(), "handler panicked", "route", r.Pattern, "cause", cause, "stack", string(debug.Stack()))
+			panic(http.ErrAbortHandler)
+		}
+	}()
+
+	header := w.Header()
+	header.Set("Access-Control-Allow-Origin", "*")
+	header.Set("Access-Control-Expose-Headers", "ETag")
+	header.Set("X-Content-Type-Options", "nosniff")
+	h.mux.ServeHTTP(w, r)
 }
 
-func writeNotFound(w http.ResponseWriter) {
-	w.Header().Set("Content-Type", "application/json")
-	w.WriteHeader(http.StatusNotFound)
-	_ = json.NewEncoder(w).Encode(map[string]string{"error": "not found"})
+func servePreflight(w http.ResponseWriter, _ *http.Request) {
+	header := w.Header()
+	header.Set("Access-Control-Allow-Methods", "GET, HEAD")
+	header.Set("Access-Control-Allow-Headers", "If-None-Match, Cache-Control")
+	header.Set("Access-Control-Max-Age", "86400")
+	w.WriteHeader(http.StatusNoContent)
 }

@@ -1,20 +1,24 @@
-// Package postgres stores events and straits in PostgreSQL.
+// Package postgres stores events, straits and their revisions in PostgreSQL.
 package postgres
 
 import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
-	"github.com/golang-migrate/migrate/v4"
-	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
-	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
+)
 
-	"groundtrack/server/internal/event"
-	"groundtrack/server/migrations"
+const defaultConnectTimeout = 5 * time.Second
+
+// Advisory lock keys. PostgreSQL scopes them to one database.
+const (
+	writeLockKey  = 1
+	importLockKey = 2
 )
 
 // Store is a connection pool with the server's queries.
@@ -22,9 +26,21 @@ type Store struct {
 	pool *pgxpool.Pool
 }
 
+// querier is a pool or a transaction.
+type querier interface {
+	Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error)
+}
+
 // Open creates a Store for databaseURL. Connections are made on first use.
 func Open(ctx context.Context, databaseURL string) (*Store, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	if config.ConnConfig.ConnectTimeout == 0 {
+		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("open database: %w", err)
 	}
@@ -36,41 +52,36 @@ func (s *Store) Close() {
 	s.pool.Close()
 }
 
-// Migrate applies the pending schema migrations.
-func (s *Store) Migrate() error {
-	source, err := iofs.New(migrations.Files, ".")
-	if err != nil {
-		return fmt.Errorf("read migrations: %w", err)
-	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(s.pool), &migratepgx.Config{})
-	if err != nil {
-		return fmt.Errorf("connect for migration: %w", err)
-	}
-	defer driver.Close()
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
-	if err != nil {
-		return fmt.Errorf("create migrator: %w", err)
-	}
-	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
-		return fmt.Errorf("apply migrations: %w", err)
-	}
-	return nil
+// runWrite calls write in a transaction that excludes all other writers.
+func (s *Store) runWrite(ctx context.Context, write func(tx pgx.Tx) error) error {
+	return pgx.BeginTxFunc(ctx, s.pool, pgx.TxOptions{IsoLevel: pgx.ReadCommitted}, func(tx pgx.Tx) error {
+		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock($1)`, writeLockKey); err != nil {
+			return err
+		}
+		return write(tx)
+	})
 }
 
-// PublishEvents inserts or replaces events in one transaction.
-func (s *Store) PublishEvents(ctx context.Context, events []event.Event) error {
-	batch := &pgx.Batch{}
-	for _, e := range events {
-		batch.Queue(`INSERT INTO events (id, body) VALUES ($1, $2) ON CONFLICT (id) DO UPDATE SET body = $2`, e.ID, e)
-	}
-	return s.pool.SendBatch(ctx, batch).Close()
+// runRead calls read in a transaction whose queries all see the same committed state.
+func (s *Store) runRead(ctx context.Context, read func(tx pgx.Tx) error) error {
+	return pgx.BeginTxFunc(ctx, s.pool, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}, read)
 }
 
-// LoadEvents returns all events.
-func (s *Store) LoadEvents(ctx context.Context) ([]event.Event, error) {
-	rows, err := s.pool.Query(ctx, `SELECT body FROM events`)
+func queryRows[T any](ctx context.Context, db querier, scanRow pgx.RowToFunc[T], sql string, arguments ...any) ([]T, error) {
+	rows, err := db.Query(ctx, sql, arguments...)
 	if err != nil {
-		return nil, fmt.Errorf("load events: %w", err)
+		return nil, err
 	}
-	return pgx.CollectRows(rows, pgx.RowTo[event.Event])
+	return pgx.CollectRows(rows, scanRow)
+}
+
+// wrapError names the failed operation, and the remedy when the schema is missing. It returns nil for a nil err.
+func wrapError(operation string, err error) error {
+	if err == nil {
+		return nil
+	}
+	if pgError, found := errors.AsType[*pgconn.PgError](err); found && pgError.Code == pgerrcode.UndefinedTable {
+		return fmt.Errorf(`%s: the database has no schema, run "groundtrack migrate": %w`, operation, err)
+	}
+	return fmt.Errorf("%s: %w", operation, err)
 }

@@ -1,100 +1,92 @@
-// Package snapshot holds every API response in memory, already encoded and compressed.
+// Package snapshot holds every API response in memory, already encoded, and keeps it current.
 package snapshot
 
 import (
-	"bytes"
-	"compress/gzip"
-	"crypto/sha256"
-	"encoding/hex"
-	"encoding/json"
+	"context"
 	"errors"
-	"maps"
-	"slices"
+	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"groundtrack/server/internal/event"
+	"groundtrack/server/internal/payload"
 )
 
-const feedWindow = 72 * time.Hour
+const refreshInterval = 250 * time.Millisecond
 
-// Body is one response body. Hash derives from the content alone.
-type Body struct {
-	JSON []byte
-	Gzip []byte
-	Hash string
-}
-
-// Day is the response for one archive day.
-type Day struct {
-	FileKey string
-	Body    Body
-}
-
-// Snapshot is an immutable set of responses.
+// Snapshot is an immutable set of responses. Successive snapshots share what did not change.
 type Snapshot struct {
-	Feed     Body
-	DayIndex Body
-	Days     map[string]Day
-	Events   map[string]Body
+	*Archive
+	Feed payload.Payload
 }
 
-type feed struct {
-	Events  []event.Event  `json:"events"`
-	Fronts  []event.Front  `json:"fronts"`
-	Straits []event.Strait `json:"straits"`
+// Store is the database that snapshots are built from.
+type Store interface {
+	LoadLatestRevision(ctx context.Context) (int64, error)
+	LoadChangedDays(ctx context.Context, sinceRevision int64, visitDay func(date string, records []event.Record) error) error
+	LoadStraits(ctx context.Context) (event.StraitRecords, error)
 }
 
-type dayIndexEntry struct {
-	Date    string `json:"date"`
-	Count   int    `json:"count"`
-	FileKey string `json:"fileKey"`
+// Refresher replaces the current Snapshot as the store changes and as time passes.
+type Refresher struct {
+	store   Store
+	getNow  func() time.Time
+	current atomic.Pointer[Snapshot]
 }
 
-// Build encodes the responses for events as of now.
-func Build(events []event.Event, now time.Time) (*Snapshot, error) {
-	snapshot := &Snapshot{Days: map[string]Day{}, Events: map[string]Body{}}
-	eventsByDate := map[string][]event.Event{}
-	recentEvents := []event.Event{}
-	var err error
-	for _, e := range slices.SortedFunc(slices.Values(events), event.CompareByTime) {
-		eventsByDate[e.Date()] = append(eventsByDate[e.Date()], e)
-		if now.Sub(e.OccurredAt) <= feedWindow {
-			recentEvents = append(recentEvents, e)
-		}
-		if snapshot.Events[e.ID], err = encodeBody(e); err != nil {
-			return nil, err
-		}
+// NewRefresher returns a Refresher that has no snapshot yet.
+func NewRefresher(store Store, getNow func() time.Time) *Refresher {
+	return &Refresher{store: store, getNow: getNow}
+}
+
+// GetCurrent returns the current Snapshot, or nil before the first successful Refresh.
+func (r *Refresher) GetCurrent() *Snapshot {
+	return r.current.Load()
+}
+
+// Refresh applies the store's changes and moves the feed window. When the store fails, the window
+// still moves over the last archive. Calls must not overlap.
+func (r *Refresher) Refresh(ctx context.Context) error {
+	var next Snapshot
+	if previous := r.current.Load(); previous != nil {
+		next = *previous
 	}
-	slices.Reverse(recentEvents)
 
-	index := []dayIndexEntry{}
-	for _, date := range slices.Sorted(maps.Keys(eventsByDate)) {
-		body, err := encodeBody(eventsByDate[date])
-		if err != nil {
-			return nil, err
-		}
-		fileKey := date + "-" + body.Hash
-		snapshot.Days[date] = Day{FileKey: fileKey, Body: body}
-		index = append(index, dayIndexEntry{Date: date, Count: len(eventsByDate[date]), FileKey: fileKey})
+	archive, storeErr := loadArchive(ctx, r.store, next.Archive)
+	if storeErr == nil {
+		next.Archive = archive
+	} else if next.Archive == nil {
+		return storeErr
 	}
-	if snapshot.DayIndex, err = encodeBody(index); err != nil {
-		return nil, err
-	}
-	snapshot.Feed, err = encodeBody(feed{Events: recentEvents, Fronts: event.SummarizeFronts(events, now), Straits: []event.Strait{}})
-	return snapshot, err
-}
 
-func encodeBody(value any) (Body, error) {
-	encoded, err := json.Marshal(value)
+	feed, err := buildFeed(next.Archive, next.Feed, r.getNow())
 	if err != nil {
-		return Body{}, err
+		return errors.Join(storeErr, err)
 	}
-	var compressed bytes.Buffer
-	writer := gzip.NewWriter(&compressed)
-	_, err = writer.Write(encoded)
-	if err := errors.Join(err, writer.Close()); err != nil {
-		return Body{}, err
+	next.Feed = feed
+	r.current.Store(&next)
+	return storeErr
+}
+
+// Run calls Refresh periodically until ctx is canceled. It logs the start and the end of an outage.
+func (r *Refresher) Run(ctx context.Context, logger *slog.Logger) {
+	ticker := time.NewTicker(refreshInterval)
+	defer ticker.Stop()
+
+	isFailing := false
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+		}
+		err := r.Refresh(ctx)
+		if err != nil && !isFailing && ctx.Err() == nil {
+			logger.ErrorContext(ctx, "snapshot refresh failed; retrying", "error", err)
+		}
+		if err == nil && isFailing {
+			logger.InfoContext(ctx, "snapshot refresh recovered")
+		}
+		isFailing = err != nil
 	}
-	digest := sha256.Sum256(encoded)
-	return Body{JSON: encoded, Gzip: compressed.Bytes(), Hash: hex.EncodeToString(digest[:8])}, nil
 }
