@@ -17,8 +17,8 @@ var (
 	breakPattern    = regexp.MustCompile(`<br\s*/?>`)
 	// The groups are title, label and the lower-case suffix that MediaWiki adds to the label, as in [[Israel]]i.
 	articleLinkPattern = regexp.MustCompile(`^\[\[([^\[\]|]*)(?:\|([^\[\]]*))?\]\]?([a-z]*)`)
-	// The groups are URL and label. The closing bracket is optional because editors omit it.
-	citationPattern = regexp.MustCompile(`^\[+(https?://[^\s\[\]]+)([^\[\]]*)\]?`)
+	// The groups are URL and label. Editors omit the closing bracket and repeat the opening one.
+	citationPattern = regexp.MustCompile(`^\[+(https?://[^\s\[\]]+)(?: \[\()?([^\[\]]*)\]?`)
 	// Matches a namespace or interwiki prefix. In an article title, a colon is followed by a space.
 	prefixPattern       = regexp.MustCompile(`^:?[A-Za-z-]+:\S`)
 	embedPattern        = regexp.MustCompile(`^(?i:file|image|category):`)

@@ -1,0 +1,79 @@
+package extract
+
+var (
+	casualtyVerbs = newPhraseSet(`
+		kill(s/ed/ing); injure(s/d); injuring; wound(s/ed/ing); dead; die(s/d); death(s); casualties; injuries; fatalities; hospitalized
+		massacre(s/d) at|nearly|over|more|around|#; massacred; execute(s/d); executing; behead(s/ed/ing); assassinate(s/d); missing`)
+	// trailingVerbs end their clause, so that the victims are named before them.
+	trailingVerbs = newPhraseSet(`dead; die(s/d); death(s); casualties; injuries; fatalities; missing`)
+	// clauseOpeners precede the victims of a passive verb.
+	clauseOpeners = newPhraseSet(`that; say(s); said; reports; claim(s); confirm(s); announce(s); , with|and|but|while; with; however ,; when; while; :`)
+	resultVerbs   = newPhraseSet(`leave(s); leaving; left; cause(s/d); causing; result(s/ed/ing) in`)
+	// victimEndings follow the victims of an active verb.
+	victimEndings = newPhraseSet(`
+		in|on|near|across|during|after|when|as|by|from|inside|outside|while|throughout|amid; with a|an|the; but
+		at the|a|an; ,? and? also? damage(s/d)|damaging|destroy(s/ed/ing)|cause(s/d)|causing|setting|sparking|capture(s/d)|capturing|seize|seizing
+		,? and? disrupt(s/ed/ing)|burn(s/ing)|displace(s)|displacing|forcing|hitting|striking|triggering|cutting|knocking; , and the|a|an`)
+	victimDetails  = newPhraseSet(`,? including|mostly|among|most|many|some|all`)
+	reportedSuffix = newPhraseSet(`is|are|were|have been? immediately? reported`)
+	furtherCounts  = newPhraseSet(`and|including at? least? another? #`)
+)
+
+// findCasualties returns the clause that states the casualties of this action, verbatim, or nil.
+func (r *report) findCasualties() *string {
+	for _, sentence := range r.sentences {
+		if clause := findCasualtyClause(sentence); len(clause) > 0 {
+			return new(clause.quote(r.item.Text))
+		}
+	}
+	return nil
+}
+
+// findCasualtyClause spans from the first casualty verb to the last, with the victims of both.
+func findCasualtyClause(sentence passage) passage {
+	found := casualtyVerbs.findAll(sentence)
+	if len(found) == 0 {
+		return nil
+	}
+	first, last := found[0], found[len(found)-1]
+	start := first.start
+	if followsVictims(sentence, first) {
+		start = findVictimsStart(sentence[:first.start])
+	}
+	end := last.end + measureClauseTail(sentence[last.end:], followsVictims(sentence, last))
+	for end > last.end && (sentence[end-1].word == "," || sentence[end-1].word == "and") {
+		end--
+	}
+	return sentence[start:end]
+}
+
+func followsVictims(sentence passage, verb match[struct{}]) bool {
+	return trailingVerbs.startsAt(sentence, verb.start) || auxiliaries.endsAt(sentence, verb.start) ||
+		passiveContinuations.startsAt(sentence, verb.start) || verb.end == len(sentence) || sentence.at(verb.start-1).word == "others"
+}
+
+func findVictimsStart(before passage) int {
+	start := 0
+	for _, opener := range clauseOpeners.findAll(victimDetails.cutBefore(before)) {
+		start = opener.end
+	}
+	if result, ok := resultVerbs.findFrom(before, start); ok {
+		return result.start
+	}
+	return start
+}
+
+// measureClauseTail returns how many of the tokens after the last casualty verb belong to its clause.
+func measureClauseTail(rest passage, isPassive bool) int {
+	// Stopping before "and three in Sumy" would understate the total.
+	if count, ok := furtherCounts.findFrom(rest, len(victimEndings.cutBefore(rest))); ok && !isPassive {
+		return count.end + len(commas.cutBefore(rest[count.end:]))
+	}
+	if suffix, ok := reportedSuffix.matchAt(rest, 0); ok {
+		return suffix.end
+	}
+	if isPassive && !victimDetails.startsAt(rest, 0) && rest.at(0).word != "of" {
+		return 0
+	}
+	return len(victimEndings.cutBefore(rest))
+}

@@ -1,0 +1,80 @@
+package extract
+
+import (
+	"slices"
+
+	"groundtrack/server/internal/event"
+)
+
+// misleadingNames contain the name of a front's country but lie elsewhere.
+const misleadingNames = `south sudan(ese); niger state(s)|delta|river; western dr congo`
+
+var frontTopics = newPhraseTable([]phraseRow[event.FrontID]{
+	{"", misleadingNames},
+	{event.FrontRedSea, `red sea; houthi(s); yemen(i)`},
+	{event.FrontUkraine, `ukraine; ukrainian; kursk; crimea`},
+	{event.FrontIsraelIran, `
+		israel(i); gaza; hamas; hezbollah; west bank; palestinian; iran|lebanon war; twelve day war; hormuz
+		iranian strikes; strikes on|against iran(ian); blockade of iran; attacks on us bases`},
+	{event.FrontSudan, `sudan(ese); darfur; kordofan`},
+	{event.FrontMyanmar, `myanmar; rakhine; rohingya`},
+	{event.FrontSahel, `sahel; mali; burkina faso; niger; nigerien`},
+	{event.FrontEastCongo, `kivu; ituri; m23; allied democratic forces`},
+})
+
+// frontKeywords assign an item whose topics name no front, such as an Israeli strike listed under the Syrian civil war.
+var frontKeywords = newPhraseTable([]phraseRow[event.FrontID]{
+	{"", misleadingNames},
+	{event.FrontRedSea, `houthi(s)`},
+	{event.FrontUkraine, `ukraine; ukrainian`},
+	{event.FrontIsraelIran, `israel(i); idf; hezbollah; hamas; gaza; west bank; islamic resistance in iraq; iran(ian) backed`},
+	{event.FrontSudan, `sudan(ese); darfur; rapid support forces`},
+	{event.FrontMyanmar, `myanmar; tatmadaw; arakan army`},
+	{event.FrontSahel, `mali(an); burkina faso; burkinabe|burkinabè|burkinabé; niger; nigerien`},
+	{event.FrontEastCongo, `kivu; ituri; m23; allied democratic forces; codeco`},
+})
+
+var (
+	houthiNames = newPhraseSet(`houthi(s); ansar allah`)
+
+	// otherConflicts are fought in a front's countries but are not part of that front.
+	otherConflicts = map[event.FrontID]phraseSet{
+		event.FrontUkraine: newPhraseSet(`crocus city hall; islamic state; mass shooting; wagner … mali`),
+		event.FrontIsraelIran: newPhraseSet(`
+			jaish|jaysh ul|al adl; baluchestan insurgency; islamic state; isis; isil; antisemitism|antisemitic; synagogue in
+			somali pirates; piracy; terrorism in the? united|australia|germany|france|europe`),
+		event.FrontRedSea:    newPhraseSet(`southern transitional council; stc; al qaeda; southern yemen|hadhramaut offensive; pirates`),
+		event.FrontSudan:     newPhraseSet(`abyei`),
+		event.FrontSahel:     newPhraseSet(`nigeria; benin; togo`),
+		event.FrontEastCongo: newPhraseSet(`mobondo`),
+	}
+)
+
+// findFront returns the front of an item, or "" when it belongs to another conflict.
+// The innermost topic that names a front decides, then the text.
+func findFront(topics []string, lead passage) event.FrontID {
+	if houthiNames.occursIn(lead) {
+		return event.FrontRedSea
+	}
+	var topicTokens passage
+	for _, topic := range slices.Backward(topics) {
+		topicTokens = append(topicTokens, tokenize(topic+";")...)
+	}
+	front := findFirstFront(frontTopics, topicTokens)
+	if front == "" {
+		front = findFirstFront(frontKeywords, lead)
+	}
+	if otherConflicts[front].occursIn(lead) || otherConflicts[front].occursIn(topicTokens) {
+		return ""
+	}
+	return front
+}
+
+func findFirstFront(table phraseTable[event.FrontID], tokens passage) event.FrontID {
+	for _, found := range table.findAll(tokens) {
+		if found.value != "" {
+			return found.value
+		}
+	}
+	return ""
+}

@@ -1,0 +1,150 @@
+package extract
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"groundtrack/server/internal/event"
+)
+
+// location is a mention that is confirmed to be a location.
+type location struct {
+	mention
+	// geotag is nil for a large country.
+	geotag *Geotag
+}
+
+// maxContainedKm is how far a location can lie from the coordinates of the area that is said to contain it.
+var maxContainedKm = map[scale]float64{scaleDistrict: 200, scaleRegion: 600, scaleSmallCountry: 350}
+
+var (
+	containmentMarkers = newPhraseSet(`, the?; ,? in the?`)
+	conjunctions       = newPhraseSet(`and; as well as; while`)
+)
+
+// listCandidates returns the mentions that can say where the action happened, then the defender's own country.
+func (r *report) listCandidates() []mention {
+	candidates := slices.DeleteFunc(r.listMentions(), func(found mention) bool {
+		return found.relation == relationNone || found.relation == relationFrom
+	})
+	if country, ok := r.findDefenderCountry(); ok && !slices.ContainsFunc(candidates, func(found mention) bool { return found.scale >= scaleSea }) {
+		candidates = append(candidates, country)
+	}
+	return candidates
+}
+
+// findDefenderCountry locates "Kuwait intercepts three drones" over Kuwait.
+func (r *report) findDefenderCountry() (mention, bool) {
+	defender := cmp.Or(r.findAgent(), r.speaker)
+	if r.predicate.value != actionIntercept || defender == nil {
+		return mention{}, false
+	}
+	known, ok := knownNames.findFirst(tokenize(defender.name))
+	country := known.value
+	return mention{
+		start: r.predicate.end, end: r.predicate.end, title: cmp.Or(country.title, country.name), name: country.name,
+		scale: country.scale, isScaleKnown: true, relation: relationOver,
+	}, ok && country.scale == scaleSmallCountry && !defender.isPlural
+}
+
+// resolveLocations keeps the candidates that are countries or have coordinates inside the front's area.
+func (r *report) resolveLocations(geotags map[string]Geotag) []location {
+	var locations []location
+	for _, candidate := range r.listCandidates() {
+		geotag, hasGeotag := geotags[candidate.title]
+		if hasGeotag && (!candidate.isScaleKnown || geotag.Type == "event") {
+			candidate.scale = classifyGeotag(geotag)
+		}
+		switch {
+		case candidate.scale == scaleCountry && candidate.isScaleKnown:
+			locations = append(locations, location{mention: candidate})
+		case candidate.scale == scaleSmallCountry && (candidate.relation == relationOff || candidate.relation == relationNear):
+			locations = append(locations, location{mention: candidate})
+		case hasGeotag && candidate.scale < scaleCountry && r.front.Contains(geotag.Lat, geotag.Lon):
+			locations = append(locations, location{mention: candidate, geotag: &geotag})
+		}
+	}
+	return r.removeNamesakes(locations)
+}
+
+// removeNamesakes drops a town that lies far from the area named after it, which means that its link is wrong.
+func (r *report) removeNamesakes(locations []location) []location {
+	var kept []location
+	for index, current := range locations {
+		if index+1 == len(locations) || !r.isOutside(current, locations[index+1]) {
+			kept = append(kept, current)
+		}
+	}
+	return kept
+}
+
+func (r *report) isOutside(inner, outer location) bool {
+	marker, ok := containmentMarkers.matchAt(r.lead, inner.end)
+	limitKm, isArea := maxContainedKm[outer.scale]
+	if !ok || marker.end != outer.start || !isArea || inner.scale > scaleTown || inner.geotag == nil || outer.geotag == nil {
+		return false
+	}
+	return measureDistanceKm(inner.buildPosition(), outer.buildPosition()) > limitKm
+}
+
+// selectLocation returns the most specific location, the first among equals, or nil.
+func selectLocation(locations []location) *location {
+	if len(locations) == 0 {
+		return nil
+	}
+	best := slices.MinFunc(locations, func(a, b location) int { return cmp.Compare(a.getRank(), b.getRank()) })
+	return &best
+}
+
+// getRank treats a facility and a town as equally specific, so that the one named first wins.
+func (l location) getRank() scale {
+	return max(l.scale, scaleTown)
+}
+
+// listOtherSites returns the locations that are listed alongside site, as opposed to those that contain it.
+func (r *report) listOtherSites(site *location, locations []location) []location {
+	var others []location
+	isList := false
+	for _, other := range locations {
+		if site == nil || other.start <= site.start || other.getRank() != site.getRank() || other.name == site.name {
+			continue
+		}
+		isJoined := conjunctions.occursIn(r.lead[site.end:other.start])
+		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {
+			continue
+		}
+		if isJoined || other.relation == site.relation {
+			others, isList = append(others, other), isJoined
+		}
+	}
+	if !isList {
+		return nil
+	}
+	return others
+}
+
+func (l location) isExact() bool {
+	return l.scale <= scaleTown && (l.relation == relationIn || l.relation == relationOn || l.relation == relationAcross)
+}
+
+// buildPosition requires a geotag.
+func (l location) buildPosition() event.Position {
+	position := event.Position{Lat: l.geotag.Lat, Lon: l.geotag.Lon, Estimated: !l.isExact(), Description: capitalize(l.name)}
+	switch {
+	case l.relation == relationToward:
+		position.Description = "Aimed at " + l.formatName() + "; no impact reported"
+	case l.relation == relationNear || l.relation == relationOff || l.relation == relationOver:
+		position.Description = capitalize(l.formatPhrase()) + "; exact site not reported"
+	case position.Estimated:
+		position.Description += "; exact site not reported"
+	}
+	return position
+}
+
+func measureDistanceKm(a, b event.Position) float64 {
+	const earthRadiusKm, radiansPerDegree = 6371, math.Pi / 180
+	latA, latB := a.Lat*radiansPerDegree, b.Lat*radiansPerDegree
+	cosine := math.Sin(latA)*math.Sin(latB) + math.Cos(latA)*math.Cos(latB)*math.Cos((a.Lon-b.Lon)*radiansPerDegree)
+	return earthRadiusKm * math.Acos(min(1, cosine))
+}

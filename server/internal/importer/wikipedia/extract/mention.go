@@ -1,0 +1,154 @@
+package extract
+
+import (
+	"cmp"
+	"slices"
+	"strconv"
+	"strings"
+)
+
+// mention is a name in the lead sentence that can be a location, at the token indexes [start, end).
+type mention struct {
+	start, end int
+	// title is the article that gives the coordinates, and name is how a headline refers to it.
+	title, name string
+	scale       scale
+	// isScaleKnown is false when only the geotag can tell the scale.
+	isScaleKnown bool
+	relation     relation
+}
+
+var (
+	// regionSuffixes turn a town's name into the region's: "the Kharkiv and Sumy regions".
+	regionSuffixes = newPhraseSet(`region(s)|oblast(s)|province(s)|governorate(s)|state(s)|emirate`)
+	listSeparators = newPhraseSet(`, and?; and`)
+	// modifiedNouns follow a name that describes something else: "the Gaza health ministry".
+	modifiedNouns = newPhraseSet(`
+		governor|mayor|police|health|civil|war|ceasefire|brigade|battalion|division|commander|resident(s)|official(s)|government|fleet|border
+		's? military|army|navy|forces|armed|defense|defence|revolutionary|islamic|shadow|embassy|consulate|ambassador`)
+)
+
+// listMentions returns the links and known names in the clause, each with its relation to the action.
+func (r *report) listMentions() []mention {
+	var mentions []mention
+	for index := r.predicate.subjectStart; index < len(r.lead); {
+		found, ok := r.matchMention(index)
+		if !ok {
+			index++
+			continue
+		}
+		index = found.end
+		if found.scale != scaleNone && !affiliations.startsAt(r.lead, found.end) && !r.isModifier(found) {
+			found.relation = r.findRelation(found)
+			mentions = append(mentions, found)
+		}
+	}
+	r.applyRegionSuffixes(mentions)
+	return mentions
+}
+
+func (r *report) isModifier(found mention) bool {
+	return found.scale > scaleTown && modifiedNouns.startsAt(r.lead, found.end)
+}
+
+// matchMention returns the link or known name that starts at index, whichever is longer.
+func (r *report) matchMention(index int) (mention, bool) {
+	linked, isLinked := r.matchLink(index)
+	known, isKnown := knownNames.matchAt(r.lead, index)
+	if !isKnown || isLinked && (linked.end > known.end || known.value.scale == scaleTown && linked.isScaleKnown) {
+		return linked, isLinked
+	}
+	name := cmp.Or(known.value.name, r.lead[index:known.end].quote(r.item.Text))
+	found := mention{start: index, end: known.end, title: cmp.Or(known.value.title, name), name: name, scale: known.value.scale, isScaleKnown: true}
+	if r.lead.at(known.end).isCapitalized && !regionSuffixes.startsAt(r.lead, known.end) {
+		found.scale = scaleNone // The start of a longer name, such as "Gaza Humanitarian Foundation".
+	}
+	return found, true
+}
+
+func (r *report) matchLink(index int) (mention, bool) {
+	for _, link := range r.item.Links {
+		if r.lead[index].start < link.Start || r.lead[index].start >= link.End {
+			continue
+		}
+		end := index
+		for end < len(r.lead) && r.lead[end].start < link.End {
+			end++
+		}
+		label := r.lead[index:end]
+		found := mention{start: index, end: end, title: link.Title, name: removeQualifier(link.Title)}
+		found.scale, found.isScaleKnown = classifyTitle(found.name)
+		if !slices.ContainsFunc(label, func(t token) bool { return t.isCapitalized }) || isActorName(label) {
+			found.scale = scaleNone
+		}
+		// A label such as "strikes on Kyiv" links to an article about the action and can contain a known name.
+		return found, found.scale != scaleNone || label[0].isCapitalized
+	}
+	return mention{}, false
+}
+
+var demonyms = newPhraseSet(`palestinian(s)|omani|yemeni|sudanese|cypriot|belarusian|crimean|gazan|kurdish|chechen|ethiopian|chadian|azerbaijani|maltese|israelis|ukrainians|russians|syrians`)
+
+func isActorName(label passage) bool {
+	named, ok := actors.matchAt(label, 0)
+	return ok && named.end == len(label) || len(label) == 1 && demonyms.startsAt(label, 0)
+}
+
+// removeQualifier turns "Tyre, Lebanon" and "Tubas (city)" into the bare name.
+func removeQualifier(title string) string {
+	title = strings.NewReplacer("(air base)", "air base", "(river)", "River", "(governorate)", "Governorate").Replace(title)
+	if index := strings.IndexAny(title, ",("); index > 0 {
+		return strings.TrimSpace(title[:index])
+	}
+	return title
+}
+
+// classifyTitle returns the scale that the last classifying word of name states, as in "Red Sea State".
+func classifyTitle(name string) (scale, bool) {
+	if startsWithDigit(name) {
+		return scaleNone, true
+	}
+	words := titleScales.findAll(tokenize(name))
+	if len(words) == 0 {
+		return scaleTown, false
+	}
+	if words[0].value == scaleNone {
+		return scaleNone, true
+	}
+	return words[len(words)-1].value, true
+}
+
+// classifyGeotag returns the scale that a geotag's type or size states.
+func classifyGeotag(geotag Geotag) scale {
+	const minRegionMeters, minCountryMeters = 100_000, 1_000_000
+	if stated, ok := geotagScales[geotag.Type]; ok {
+		return stated
+	}
+	switch sizeMeters, err := strconv.Atoi(geotag.Dim); {
+	case err != nil || sizeMeters < minRegionMeters:
+		return scaleTown
+	case sizeMeters < minCountryMeters:
+		return scaleRegion
+	default:
+		return scaleCountry
+	}
+}
+
+// applyRegionSuffixes widens each town that a region suffix follows, directly or at the end of its list.
+func (r *report) applyRegionSuffixes(mentions []mention) {
+	suffix := ""
+	for index := len(mentions) - 1; index >= 0; index-- {
+		current := &mentions[index]
+		separator, isListed := listSeparators.matchAt(r.lead, current.end)
+		isListed = isListed && index+1 < len(mentions) && separator.end == mentions[index+1].start && strings.HasSuffix(suffix, "s")
+		if regionSuffixes.startsAt(r.lead, current.end) {
+			suffix = r.lead[current.end : current.end+1].quote(r.item.Text)
+		} else if !isListed {
+			suffix = ""
+		}
+		if suffix != "" && current.scale == scaleTown {
+			current.name += " " + strings.TrimSuffix(suffix, "s")
+			current.scale, current.isScaleKnown = scaleRegion, true
+		}
+	}
+}

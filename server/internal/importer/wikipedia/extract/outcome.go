@@ -1,0 +1,149 @@
+package extract
+
+import (
+	"cmp"
+	"slices"
+
+	"groundtrack/server/internal/event"
+)
+
+// outcome is the result that decides an event's title and severity.
+type outcome int
+
+const (
+	outcomeStrike outcome = iota
+	outcomeIntercepted
+	outcomeMissed
+	outcomeAircraftDowned
+	outcomeShipSunk
+	outcomeCaptured
+	outcomeAdvance
+	outcomeClash
+)
+
+// locatedReport is a report with everything that depends on coordinates.
+type locatedReport struct {
+	*report
+	outcome outcome
+	target  target
+	// impactSite and interceptionSite are nil when the item gives none. site is the first of them that it gives.
+	site, impactSite, interceptionSite *location
+	otherSites                         []location
+	// locality is a settlement that the item names inside site but that has no coordinates.
+	locality string
+}
+
+var (
+	interceptionWords = newPhraseSet(`intercept(s/ed/ing/ion/ions); shoot(s/ing)|shot down; downed|downing|downs`)
+	hitWords          = newPhraseSet(`
+		hit(s/ting); struck; striking; impact(s/ed/ing); kill(s/ed/ing); injure(s/d); injuring; injuries; wound(s/ed/ing); casualties
+		damage(s/d); damaging; a fire; fires; ablaze; explode(s/d); debris|shrapnel|fragments`)
+	missWords       = newPhraseSet(`miss(es/ed); fall(s/ing)|fell|land(s/ed/ing) short; fall(s/ing)|fell|land(s/ed/ing) in|into the|an? sea|water|open`)
+	sinkingWords    = newPhraseSet(`sink(s/ing); sunk; sank`)
+	crewedAircraft  = newPhraseSet(`fighter? jet(s); helicopter(s); warplane(s); cargo|transport? plane(s); bomber(s); aircraft; su|mig|tu|il|mi|ka|f #; a 50`)
+	uncrewedMarkers = newPhraseSet(`drone(s); unmanned; uncrewed; uav(s); missile(s)`)
+)
+
+func (r *report) locate(geotags map[string]Geotag) *locatedReport {
+	located := &locatedReport{report: r, target: r.findTarget()}
+	located.outcome = r.classifyOutcome(located.target)
+
+	var impacts, interceptions []location
+	for _, found := range r.resolveLocations(geotags) {
+		found.relation = located.resolveAim(found.relation)
+		if located.isInterceptionSite(found) {
+			interceptions = append(interceptions, found)
+		} else {
+			impacts = append(impacts, found)
+		}
+	}
+	located.impactSite, located.interceptionSite = selectLocation(impacts), selectLocation(interceptions)
+	located.site = cmp.Or(located.impactSite, located.interceptionSite)
+	located.otherSites = r.listOtherSites(located.impactSite, impacts)
+	located.locality = r.findLocality(located.site)
+	return located
+}
+
+func (r *report) classifyOutcome(attacked target) outcome {
+	switch action := r.predicate.value; {
+	case action == actionCapture:
+		return outcomeCaptured
+	case action == actionAdvance:
+		return outcomeAdvance
+	case r.weapon.noun == "clashes":
+		return outcomeClash
+	case len(r.findDownedAircraft()) > 0:
+		return outcomeAircraftDowned
+	case attacked.class == targetShip && sinkingWords.occursIn(r.body):
+		return outcomeShipSunk
+	case r.reportsHit():
+		return outcomeStrike
+	case action == actionIntercept, r.weapon.projectile != "" && interceptionWords.occursIn(r.body):
+		return outcomeIntercepted
+	case missWords.occursIn(r.body):
+		return outcomeMissed
+	default:
+		return outcomeStrike
+	}
+}
+
+// reportsHit reports whether any sentence states damage or casualties without negating them.
+func (r *report) reportsHit() bool {
+	return r.predicate.value == actionOutcome || slices.ContainsFunc(r.sentences, func(sentence passage) bool {
+		return hitWords.occursIn(negations.cutBefore(sentence))
+	})
+}
+
+// findDownedAircraft returns the noun phrase of a crewed aircraft that the lead sentence says was shot down.
+func (r *report) findDownedAircraft() passage {
+	clause := r.getClause()
+	verb, ok := interceptionWords.findFirst(clause)
+	if !ok || clause[verb.start].word[0] == 'i' {
+		return nil
+	}
+	nounPhrase := prepositions.cutBefore(clause[verb.end:])
+	if auxiliaries.endsAt(clause, verb.start) {
+		nounPhrase = clause[:verb.start]
+	}
+	if !crewedAircraft.occursIn(nounPhrase) || uncrewedMarkers.occursIn(nounPhrase) {
+		return nil
+	}
+	return nounPhrase
+}
+
+// resolveAim keeps relationToward only for a projectile whose arrival is not reported.
+func (r *locatedReport) resolveAim(stated relation) relation {
+	switch {
+	case stated != relationToward:
+		return stated
+	case r.weapon.projectile == "":
+		return relationNear
+	case r.reportsHit():
+		return relationOn
+	default:
+		return relationToward
+	}
+}
+
+func (r *locatedReport) isInterceptionSite(found location) bool {
+	if r.outcome != outcomeStrike || r.weapon.projectile == "" {
+		return r.outcome == outcomeIntercepted
+	}
+	before := r.lead[:found.start]
+	verbs := interceptionWords.findAll(before)
+	return len(verbs) > 0 && !hitWords.occursIn(before[verbs[len(verbs)-1].end:]) &&
+		(found.relation == relationOver || r.predicate.value != actionOutcome)
+}
+
+// buildPosition returns the position of site, or nil when it has none.
+func (r *locatedReport) buildPosition(site *location) *event.Position {
+	if site == nil || site.geotag == nil {
+		return nil
+	}
+	position := site.buildPosition()
+	if r.locality != "" && site == r.site {
+		position.Estimated = true
+		position.Description = r.locality + "; drawn at a general position for " + site.formatName()
+	}
+	return &position
+}

@@ -1,0 +1,87 @@
+package extract
+
+import "strings"
+
+type targetClass int
+
+const (
+	targetNone targetClass = iota
+	// targetLocal is a vehicle, a field position or a few people.
+	targetLocal
+	targetFacility
+	targetSettlement
+	targetShip
+)
+
+// target is what was attacked, in the item's own words.
+type target struct {
+	class targetClass
+	noun  string
+}
+
+const shipNouns = `ship(s)|vessel(s)|tanker(s)|warship(s)|frigate|corvette|destroyer(s)|submarine|ferry|tugboat|freighter|minesweeper`
+
+var targets = newPhraseTable([]phraseRow[targetClass]{
+	{targetShip, `oil|cargo|container|commercial|merchant|patrol|landing|lng|chemical|fishing|civilian|naval|spy? ` + shipNouns + `
+		bulk|aircraft|lng|gas carrier(s); patrol|fishing|missile? boat(s)`},
+	{targetFacility, `
+		oil|gas|fuel|ammunition|weapons|arms|grain|munitions? refinery|refineries|depot(s)|terminal(s)|pipeline|warehouse(s)
+		oil|gas field(s)|platform(s); oilfield; fuel|oil tank(s); substation(s); power|energy grid; dam; bridge(s); port(s)
+		nuclear|thermal? power plant(s)|station(s); chemical|desalination|petrochemical|gas|water|steel|industrial|processing plant(s)|complex
+		drone|missile|weapons|explosives? factory|factories; pumping|police|railway|train|bus|radar|gas|petrol|fuel station(s)
+		energy|oil|gas|nuclear|military|port|railway|rail|industrial|storage|medical|weapons|civilian|missile|drone|radar|power facility|facilities|infrastructure|site(s)
+		military|army|air|naval? base(s); airbase(s); airport(s); military? airfield(s); barracks; headquarters; command center(s)|centre(s)|post(s)
+		apartment|residential|government|office? building(s); apartment block(s)|complex; apartment(s); house(s); home(s); residential area(s)
+		field|maternity? hospital(s); clinic; school(s); university; kindergarten; dormitory; market(place); supermarket; shopping center|centre|mall
+		mosque; church; monastery; cathedral; synagogue; hotel; restaurant; cafe|café; prison; embassy; consulate; shelter(s); gold|coal mine
+		refugee|displacement|tent|military|army|training? camp(s); tent encampment; aid distribution? site(s)|center(s)|centre(s)|point
+		data|health|medical|detention|logistics|training center(s)|centre(s); border crossing`},
+	{targetSettlement, `village(s); town(s); cities; settlement(s)`},
+	{targetLocal, `
+		aid|military|humanitarian|army|fuel? convoy; police|military|civilian? vehicle(s); car(s); motorcycle; truck(s); bus; minibus; van
+		ambulance(s); passenger|freight? train; tent(s); checkpoint(s); military|army? outpost(s)|position(s)|post(s); patrol; tunnel(s)
+		funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s); military targets`},
+})
+
+var (
+	targetIntroducers = newPhraseSet(`
+		on|at|against|upon|inside|targeting|hitting|striking|target(s/ed)|hit(s)|strike(s)|struck|attack(s/ed)|bomb(s/ed)|shell(s/ed)
+		raid(s/ed)|storm(s/ed)|ambush(es/ed)|destroy(s/ed)|damage(s/d)|sink(s)|sunk|sank|disable(s/d)|hijack(s/ed)|torch(es)
+		capture(s/d)|recapture(s/d)|seize(s/d)|retake(s/n)|overrun(s); shelling|bombing|control of; fire to; fire(s/d)|crash(es) into`)
+	// targetBoundaries end the noun phrase that follows an introducer.
+	targetBoundaries = newPhraseSet(`
+		in|near|by|from|with|to|for|across|over|when|while|that|during|outside|off|,|kill(s/ed/ing)|injure(s/d)|injuring|wounding|causing|damaging|destroying`)
+	// compoundHeads follow a target noun that only modifies another noun or introduces a name: "port city", "town of".
+	compoundHeads = newPhraseSet(`city|town|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)`)
+)
+
+// findTarget returns the object of the attack, or the subject of a passive predicate.
+func (r *report) findTarget() target {
+	clause := r.getClause()
+	for _, found := range targets.findAll(clause) {
+		isName := clause[found.end-1].isCapitalized && found.start > 0
+		introducesName := found.value == targetSettlement && (clause.at(found.end).word == "of" || clause.at(found.end).isCapitalized)
+		if isName || introducesName || compoundHeads.startsAt(clause, found.end) || !r.isTargeted(found.start) {
+			continue
+		}
+		noun := strings.ToLower(clause[found.start:found.end].quote(r.item.Text))
+		return target{class: found.value, noun: strings.Replace(noun, "lng", "LNG", 1)}
+	}
+	return target{}
+}
+
+func (r *report) isTargeted(clauseIndex int) bool {
+	clause := r.getClause()
+	for index := clauseIndex; index > 0; index-- {
+		if targetIntroducers.endsAt(clause, index) {
+			return true
+		}
+		isBetweenAdjectives := clause[index-1].word == "," && affiliations.endsAt(clause, index-1)
+		if targetBoundaries.endsAt(clause, index) && !isBetweenAdjectives {
+			return false
+		}
+	}
+	return r.predicate.isPassive && !casualtyVerbs.startsAt(r.lead, r.predicate.start) || intransitiveOutcomes.startsAt(r.lead, r.predicate.start)
+}
+
+var intransitiveOutcomes = newPhraseSet(`sink(s); sank; catch(es); caught; take(s) on water`)
