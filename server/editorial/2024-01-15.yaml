@@ -20,7 +20,6 @@ events:
       lat: 36.183
       lon: 44.012
       description: Erbil, Iraq
-    hardware: []
     sources:
       - outlet: Reuters
         url: https://www.reuters.com/world/middle-east/irans-revolutionary-guards-say-they-have-attacked-espionage-centers-iraqs-erbil-2024-01-15/
@@ -50,7 +49,6 @@ events:
       lat: 32.183
       lon: 34.867
       description: Ra’anana, Israel
-    hardware: []
     sources:
       - outlet: Haaretz
         url: https://www.haaretz.com/israel-news/2024-01-15/ty-article/at-least-19-wounded-in-ramming-and-stabbing-in-central-israeli-city-of-raanana/0000018d-0cf3-db13-affd-7df707d80000
@@ -77,7 +75,6 @@ events:
       lat: 33.247
       lon: 35.598
       description: Yuval, near the border with Lebanon
-    hardware: []
     sources:
       - outlet: BBC News
         url: https://www.bbc.com/news/world-middle-east-67975815
@@ -103,7 +100,6 @@ events:
       lat: 21.3
       lon: 92.85
       description: Paletwa, Chin State
-    hardware: []
     sources:
       - outlet: Irrawaddy
         url: https://www.irrawaddy.com/news/war-against-the-junta/arakan-army-declares-victory-in-paletwa-myanmars-chin-state.html
@@ -131,7 +127,6 @@ events:
       lon: 32.717
       estimated: true
       description: Khartoum State; exact position not reported
-    hardware: []
     sources:
       - outlet: Radio Dabanga
         url: https://www.dabangasudan.org/en/all-news/article/sudan-activists-at-least-13-dead-in-khartoum-clashes
@@ -234,7 +229,6 @@ events:
       lat: 13.683
       lon: 42.583
       description: Southern Red Sea, at the position in NGA report 2024-76
-    hardware: []
     sources:
       - outlet: NGA report 2024-76
         url: https://msi.nga.mil/Piracy
@@ -251,16 +245,20 @@ events:
     title: Russia says it downed 4 Ukrainian drones
     summary: >-
       In two bulletins, Russia’s defence ministry said it shot down three fixed-wing drones over
-      Voronezh Oblast and one over Belgorod Oblast. This is one side’s account.
+      Voronezh Oblast and one over Belgorod Oblast.
     locationName: Voronezh Oblast
     severity: 1
     kind: drone
+    launch:
+      lat: 49.698
+      lon: 33.772
+      estimated: true
+      description: Launch site not reported; drawn from central Ukraine
     interception:
       lat: 51.05
       lon: 40.15
       estimated: true
       description: Voronezh Oblast, where 3 of the 4 were reported downed
-    hardware: []
     sources:
       - outlet: Russian Ministry of Defence
         url: https://t.me/mod_russia/34711
