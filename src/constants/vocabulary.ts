@@ -53,3 +53,12 @@ export const SEVERITY_DESCRIPTIONS: Record<number, string> = {
   4: 'Several sites attacked, a town captured, or a ship or aircraft lost',
   5: 'An attack across a whole theater',
 };
+
+/** The straits that an alert can follow. The list is bundled so that the editor works offline. */
+export const STRAIT_NAMES: Record<string, string> = {
+  hormuz: 'Strait of Hormuz',
+  bab_el_mandeb: 'Bab el-Mandeb',
+  suez: 'Suez Canal',
+  turkish_straits: 'Turkish Straits',
+  kerch: 'Kerch Strait',
+};

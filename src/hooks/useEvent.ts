@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { EventLookup } from '@/services/feedClient';
+import type { EventLookup } from '@/models/apiParsing';
 
 import { useServices } from './useServices';
 

@@ -14,9 +14,17 @@ export interface GlobeViewProps {
   onError: (reason: string) => void;
 }
 
+export interface TimeFieldProps {
+  label: string;
+  /** HH:MM */
+  value: string;
+  onChange: (value: string) => void;
+}
+
 /** Views that need native code. The entry point supplies them. */
 export interface NativeViews {
   GlobeView: ComponentType<GlobeViewProps>;
+  TimeField: ComponentType<TimeFieldProps>;
   /** The Mapbox map, or null in a build without an access token. */
   TileMap: ComponentType<EventSceneProps> | null;
 }

@@ -4,11 +4,16 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import alerts from './en/alerts.json';
 import app from './en/app.json';
 import event from './en/event.json';
+import feed from './en/feed.json';
 import globe from './en/globe.json';
+import search from './en/search.json';
+import settings from './en/settings.json';
+import theaters from './en/theaters.json';
 
-const english = { app, event, globe };
+const english = { alerts, app, event, feed, globe, search, settings, theaters };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

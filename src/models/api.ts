@@ -9,6 +9,7 @@ export type {
   HardwareRef,
   HardwareType,
   ReportedEvent,
+  SearchEntry,
   SourceRef,
   Strait,
   StraitStatus,

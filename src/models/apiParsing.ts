@@ -1,10 +1,23 @@
 import * as z from 'zod';
 
 import type { DayIndexEntry, Feed, ReportedEvent } from './api';
-import { zDayIndexEntry, zEventKind, zFront, zReportedEvent, zStrait } from './generated/zod.gen';
+import {
+  zApiError,
+  zDayIndexEntry,
+  zEventKind,
+  zFront,
+  zReportedEvent,
+  zRetraction,
+  zStrait,
+} from './generated/zod.gen';
 
 /** Receives the reason why a record was skipped. */
 export type LogWarning = (message: string) => void;
+
+export type EventLookup =
+  | { status: 'found'; event: ReportedEvent }
+  | { status: 'retracted'; note: string }
+  | { status: 'unknown' };
 
 export const eventSchema = zReportedEvent.extend({ kind: zEventKind.catch('other') });
 
@@ -46,4 +59,11 @@ export function parseFeed(body: unknown, logWarning: LogWarning): Feed {
 
 export function parseDayIndex(body: unknown, logWarning: LogWarning): DayIndexEntry[] {
   return parseRecords(zDayIndexEntry, body, logWarning);
+}
+
+/** Throws when body is not the API's own, such as a proxy's error page. */
+export function parseEventLookup(httpStatus: number, body: unknown): EventLookup {
+  if (httpStatus === 410) return { status: 'retracted', note: zRetraction.parse(body).note };
+  if (httpStatus === 404 && zApiError.safeParse(body).success) return { status: 'unknown' };
+  return { status: 'found', event: eventSchema.parse(body) };
 }

@@ -47,3 +47,14 @@ export function listMonthWeeks(monthStart: UtcDate): UtcDate[][] {
     ),
   );
 }
+
+export function listArchiveYears(nowMs: number): number[] {
+  const firstYear = new Date(ARCHIVE_START_DATE).getUTCFullYear();
+  const yearCount = new Date(nowMs).getUTCFullYear() - firstYear + 1;
+  return Array.from({ length: yearCount }, (_, index) => firstYear + index);
+}
+
+export function clampDate(date: UtcDate, min: UtcDate, max: UtcDate): UtcDate {
+  if (date < min) return min;
+  return date > max ? max : date;
+}

@@ -1,4 +1,4 @@
-import type { ReportedEvent } from './api';
+import type { FrontId, ReportedEvent } from './api';
 
 export interface ReplayParams {
   eventId?: string;
@@ -9,6 +9,15 @@ export interface ReplayParams {
 /** The parameters of every screen. Each tab's stack registers some of them. */
 export type ScreenParams = {
   Globe: ReplayParams | undefined;
+  Feed: { frontId?: FrontId } | undefined;
+  StrikeDetail: { eventId: string };
+  Search: undefined;
+  Theaters: undefined;
+  Alerts: undefined;
+  AlertEditor: { ruleId?: string };
+  StraitPicker: undefined;
+  Settings: undefined;
+  About: undefined;
 };
 
-export type TabName = 'GlobeTab';
+export type TabName = 'GlobeTab' | 'FeedTab' | 'TheatersTab' | 'AlertsTab' | 'SettingsTab';

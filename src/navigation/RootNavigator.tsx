@@ -1,7 +1,16 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faEarthAfrica } from '@fortawesome/free-solid-svg-icons/faEarthAfrica';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,16 +18,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { colors, fontFamilies } from '@/constants/theme';
 import { useAutomaticRefresh } from '@/hooks/useAutomaticRefresh';
+import { useFeed } from '@/hooks/useFeed';
+import { useServices } from '@/hooks/useServices';
 import type { TabParams } from '@/screens/screenProps';
 
-import { linking } from './linking';
-import { GlobeStack } from './stacks';
+import { createLinking } from './linking';
+import { AlertsStack, FeedStack, GlobeStack, SettingsStack, TheatersStack } from './stacks';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const TAB_BAR_HEIGHT = 54;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const TABS = [{ name: 'GlobeTab', icon: faEarthAfrica, component: GlobeStack }] as const;
+const TABS = [
+  { name: 'GlobeTab', icon: faEarthAfrica, component: GlobeStack },
+  { name: 'FeedTab', icon: faListUl, component: FeedStack },
+  { name: 'TheatersTab', icon: faChartSimple, component: TheatersStack },
+  { name: 'AlertsTab', icon: faBell, component: AlertsStack },
+  { name: 'SettingsTab', icon: faGear, component: SettingsStack },
+] as const;
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -35,10 +53,22 @@ const navigationTheme: Theme = {
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const safeArea = useSafeAreaInsets();
+  const { config } = useServices();
+  const [linking] = useState(() => createLinking(config.apiBaseUrl));
+  const [isReady, setIsReady] = useState(false);
+  const navigation = useNavigationContainerRef<TabParams>();
+  useNotificationTaps(navigation, isReady);
   useAutomaticRefresh();
+  // Alerts and widgets follow the feed whichever tab is open.
+  useFeed();
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking}>
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+    >
       <Tabs.Navigator
         screenOptions={{
           headerShown: false,

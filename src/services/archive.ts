@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
 import type { DayIndexEntry, Feed, ReportedEvent } from '@/models/api';
-import { eventSchema, parseDayIndex } from '@/models/apiParsing';
+import { type EventLookup, eventSchema, parseDayIndex } from '@/models/apiParsing';
 import { getUtcDate } from '@/models/calendar';
 import { compareEventTimes } from '@/models/feedWindow';
 
 import type { DeviceServices } from './deviceServices';
-import type { EventLookup, FeedClient } from './feedClient';
+import type { FeedClient } from './feedClient';
 import { type BoundedCache, createBoundedCache } from './local/boundedCache';
 import { type CachedResource, createCachedResource } from './local/cachedResource';
 import { STORAGE_BUDGET_BYTES } from './local/storageBudget';

@@ -1,19 +1,35 @@
 import type { Feed } from '@/models/api';
 
+import { type AlertService, createAlertService } from './alerts/alertService';
 import { type Archive, createArchive } from './archive';
+import { type ArchiveSearch, createArchiveSearch } from './archiveSearch';
 import type { DeviceServices } from './deviceServices';
-import { createFeedClient } from './feedClient';
+import { createFeedClient, type FeedClient } from './feedClient';
 import type { CachedResource } from './local/cachedResource';
 import { createFeedCache } from './local/feedCache';
+import { createSyncFeed, type SyncFeed } from './syncFeed';
 
 export interface Services extends DeviceServices {
   feed: CachedResource<Feed>;
+  syncFeed: SyncFeed;
   archive: Archive;
+  search: ArchiveSearch;
+  alerts: AlertService;
 }
 
 /** Builds the one set of stores and services that screens, background task and widgets share. */
-export function createServices(device: DeviceServices): Services {
-  const client = createFeedClient(device.config.apiBaseUrl, device.logWarning);
+export function createServices(
+  device: DeviceServices,
+  client: FeedClient = createFeedClient(device.config.apiBaseUrl, device.logWarning),
+): Services {
   const feed = createFeedCache(device, client);
-  return { ...device, feed, archive: createArchive(device, client, feed) };
+  const alerts = createAlertService(device, feed);
+  return {
+    ...device,
+    feed,
+    alerts,
+    syncFeed: createSyncFeed(feed, [alerts.checkFeed], device.logWarning),
+    archive: createArchive(device, client, feed),
+    search: createArchiveSearch(device, client),
+  };
 }

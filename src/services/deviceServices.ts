@@ -1,6 +1,8 @@
 /** What the app needs from the device. The entry point supplies the implementations. */
 import type { LogWarning } from '@/models/apiParsing';
 
+import type { Notifier } from './alerts/notifier';
+
 export interface AppConfig {
   /** The server's address, without a trailing slash. */
   apiBaseUrl: string;
@@ -20,15 +22,25 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export type Unsubscribe = () => void;
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
 
 export interface DeviceServices {
   config: AppConfig;
   clock: Clock;
   storage: KeyValueStorage;
+  notifier: Notifier;
   /** Writes to the device's own log. Nothing is sent anywhere. */
   logWarning: LogWarning;
   openBrowser: (url: string) => Promise<void>;
   playHaptic: () => void;
-  onReconnect: (listener: () => void) => Unsubscribe;
+  generateId: () => string;
+  /** Asks before a destructive action, and resolves to whether the user confirmed it. */
+  confirmAction: (confirmation: Confirmation) => Promise<boolean>;
+  /** Returns a function that unsubscribes. */
+  onReconnect: (listener: () => void) => () => void;
 }

@@ -1,14 +1,16 @@
-import { type AxiosResponse, create, HttpStatusCode } from 'axios';
+import { type AxiosResponse, create, HttpStatusCode, isAxiosError } from 'axios';
 
-import type { DayIndexEntry, Feed, ReportedEvent } from '@/models/api';
+import type { DayIndexEntry, Feed, ReportedEvent, SearchEntry } from '@/models/api';
 import {
-  eventSchema,
+  type EventLookup,
   type LogWarning,
   parseDayIndex,
+  parseEventLookup,
   parseEvents,
   parseFeed,
+  parseRecords,
 } from '@/models/apiParsing';
-import { zRetraction } from '@/models/generated/zod.gen';
+import { zSearchEntry } from '@/models/generated/zod.gen';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -20,17 +22,13 @@ export interface TaggedBody<Body> {
 /** Resolves to null when etag is still current. */
 export type ConditionalFetch<Body> = (etag: string | null) => Promise<TaggedBody<Body> | null>;
 
-export type EventLookup =
-  | { status: 'found'; event: ReportedEvent }
-  | { status: 'retracted'; note: string }
-  | { status: 'unknown' };
-
 /** Every method rejects on a timeout, a network error, an unexpected status or a malformed body. */
 export interface FeedClient {
   fetchFeed: ConditionalFetch<Feed>;
   fetchDayIndex: ConditionalFetch<DayIndexEntry[]>;
   fetchDay: (fileKey: string) => Promise<ReportedEvent[]>;
   fetchEvent: (eventId: string) => Promise<EventLookup>;
+  fetchSearchYear: (year: number, etag: string | null) => Promise<TaggedBody<SearchEntry[]> | null>;
 }
 
 export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedClient {
@@ -72,16 +70,23 @@ export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedC
       const response = await sendRequest(`/days/${encodeURIComponent(fileKey)}.json`);
       return parseEvents(response.data, logWarning);
     },
+    async fetchSearchYear(year, etag) {
+      try {
+        return await fetchIfChanged(`/search/${year}.json`, etag, (body) =>
+          parseRecords(zSearchEntry, body, logWarning),
+        );
+      } catch (error) {
+        const hasNoEvents = isAxiosError(error) && error.status === HttpStatusCode.NotFound;
+        if (hasNoEvents) return { body: [], etag: null };
+        throw error;
+      }
+    },
     async fetchEvent(eventId) {
       const { status, data } = await sendRequest(`/events/${encodeURIComponent(eventId)}.json`, [
         HttpStatusCode.NotFound,
         HttpStatusCode.Gone,
       ]);
-      if (status === HttpStatusCode.NotFound) return { status: 'unknown' };
-      if (status === HttpStatusCode.Gone) {
-        return { status: 'retracted', note: zRetraction.parse(data).note };
-      }
-      return { status: 'found', event: eventSchema.parse(data) };
+      return parseEventLookup(status, data);
     },
   };
 }

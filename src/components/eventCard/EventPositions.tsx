@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { HARDWARE_GLYPHS } from '@/constants/glyphs';
 import { colors, markerColors } from '@/constants/theme';
-import { HARDWARE_NAMES, STAGE_NAMES } from '@/constants/vocabulary';
 import type { ReportedEvent } from '@/models/api';
 import { getEventStages } from '@/models/eventGeometry';
+import { getHardwareLabel, getStageDescription, getStageLabel } from '@/models/eventLabels';
 
 import { StageGlyph } from '../StageGlyph';
 import { Card } from '../ui/Card';
@@ -34,8 +34,8 @@ export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
           <PositionRow
             key={stage.type}
             glyph={<StageGlyph type={stage.type} isEstimated={stage.isEstimated} />}
-            label={event.kind === 'ground' ? t('location') : STAGE_NAMES[stage.type]}
-            value={stage.description ?? (stage.type === 'launch' ? undefined : event.locationName)}
+            label={getStageLabel(event, stage)}
+            value={getStageDescription(event, stage)}
             isEstimated={stage.isEstimated}
             hasConnector={index < stages.length - 1}
           />
@@ -43,20 +43,20 @@ export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
       </Card>
       {event.hardware.length > 0 && (
         <Card style={styles.card}>
-          {event.hardware.map(({ type, label, side, estimated }, index) => (
+          {event.hardware.map((hardware, index) => (
             <PositionRow
               key={index}
               glyph={
                 <Glyph
-                  path={HARDWARE_GLYPHS[type]}
+                  path={HARDWARE_GLYPHS[hardware.type]}
                   color={markerColors.hardware}
                   size={20}
-                  isHollow={estimated}
+                  isHollow={hardware.estimated}
                 />
               }
-              label={side ? `${HARDWARE_NAMES[type]} · ${side}` : HARDWARE_NAMES[type]}
-              value={label}
-              isEstimated={estimated}
+              label={getHardwareLabel(hardware)}
+              value={hardware.label}
+              isEstimated={hardware.estimated}
             />
           ))}
         </Card>
@@ -105,11 +105,10 @@ function PositionRow({
 const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: 12, paddingVertical: 10 },
   row: { flexDirection: 'row', gap: 12 },
-  glyphColumn: { width: 20, alignItems: 'center', gap: 6, paddingTop: 4 },
+  glyphColumn: { width: 20, alignItems: 'center', gap: 6, paddingTop: 2 },
   connector: { flex: 1, width: 2, marginBottom: -6, backgroundColor: colors.track },
   texts: { flex: 1, gap: 2 },
   heading: {
-    minHeight: 26,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EventLookup } from '@/services/feedClient';
+import type { EventLookup } from '@/models/apiParsing';
 
 import { StatusMessage } from '../ui/StatusMessage';
 

@@ -11,12 +11,15 @@ interface SheetProps<Content> {
   /** The sheet is open while content is not null. Pass a stable reference, such as state. */
   content: Content | null;
   renderContent: (content: Content) => ReactNode;
+  /** Set to false when the content has a vertical gesture of its own. */
+  isDraggable?: boolean;
   onClose: () => void;
 }
 
 export function Sheet<Content>({
   content,
   renderContent,
+  isDraggable = true,
   onClose,
 }: SheetProps<Content>): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function Sheet<Content>({
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled
+      gestureEnabled={isDraggable}
       defaultOverlayOpacity={0.1}
       backdropProps={{ role: 'button', 'aria-label': t('close') }}
       containerStyle={styles.container}
@@ -59,5 +62,5 @@ const styles = StyleSheet.create({
     borderColor: colors.cardOutline,
     backgroundColor: colors.screen,
   },
-  indicator: { width: 40, height: 5, marginVertical: 9, backgroundColor: '#5C6166' },
+  indicator: { width: 40, height: 5, marginVertical: 9, backgroundColor: colors.sheetHandle },
 });

@@ -1,8 +1,11 @@
+import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EventMap } from '@/components/EventMap';
 import type { EventScene } from '@/models/eventScene';
 
 import type { ScreenProps } from '../screenProps';
@@ -10,6 +13,7 @@ import { BottomControls } from './BottomControls';
 import { DayList } from './DayList';
 import { EVENT_SHEET_HEIGHT_RATIO } from './EventSheetContent';
 import { GlobeSheet } from './GlobeSheet';
+import { MapNotice } from './MapNotice';
 import { TopControls } from './TopControls';
 import type { GlobeStatus } from './useGlobeBridge';
 import { useGlobeState } from './useGlobeState';
@@ -18,7 +22,8 @@ import { WebGlobe } from './WebGlobe';
 
 const SHEET_HANDLE_HEIGHT = 24;
 
-export function GlobeScreen({ route }: ScreenProps<'Globe'>): ReactNode {
+export function GlobeScreen({ navigation, route }: ScreenProps<'Globe'>): ReactNode {
+  const { t } = useTranslation('globe');
   const state = useGlobeState();
   const [globeStatus, setGlobeStatus] = useState<GlobeStatus>('loading');
   useReplayLink(route.params, state, globeStatus !== 'loading');
@@ -43,12 +48,16 @@ export function GlobeScreen({ route }: ScreenProps<'Globe'>): ReactNode {
   return (
     <View style={styles.screen}>
       <View aria-hidden={state.viewMode === 'list'} style={StyleSheet.absoluteFill}>
-        <WebGlobe
-          scene={scene}
-          isLoading={globeStatus === 'loading'}
-          onTapEvents={state.openEvents}
-          onStatusChange={setGlobeStatus}
-        />
+        {globeStatus === 'failed' ? (
+          <EventMap {...scene} onTapEvents={state.openEvents} />
+        ) : (
+          <WebGlobe
+            scene={scene}
+            isLoading={globeStatus === 'loading'}
+            onTapEvents={state.openEvents}
+            onStatusChange={setGlobeStatus}
+          />
+        )}
       </View>
       {state.viewMode === 'list' && (
         <DayList key={selectedDate} day={state.day} insets={insets} onOpenEvent={state.openEvent} />
@@ -60,8 +69,16 @@ export function GlobeScreen({ route }: ScreenProps<'Globe'>): ReactNode {
         <TopControls
           date={selectedDate}
           onOpenCalendar={() => state.openSheet({ type: 'calendar' })}
+          onOpenSearch={() => navigation.navigate('Search')}
           onOpenLegend={() => state.openSheet({ type: 'legend' })}
         />
+        {globeStatus === 'failed' && state.viewMode === 'globe' && state.sheet === null && (
+          <MapNotice
+            icon={faMap}
+            title={t('fallback')}
+            action={{ label: t('retryGlobe'), onPress: () => setGlobeStatus('loading') }}
+          />
+        )}
       </View>
       <BottomControls state={state} onHeightChange={setControlsHeight} />
       <GlobeSheet state={state} />

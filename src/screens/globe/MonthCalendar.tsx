@@ -8,7 +8,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { ARCHIVE_START_DATE, getMonthStart, listMonthWeeks, type UtcDate } from '@/models/calendar';
+import {
+  ARCHIVE_START_DATE,
+  clampDate,
+  getMonthStart,
+  listMonthWeeks,
+  type UtcDate,
+} from '@/models/calendar';
 import { formatMonthAndYear, formatWeekday } from '@/models/timeFormat';
 
 import type { DatePickerProps } from './ArchiveRail';
@@ -29,9 +35,9 @@ export function MonthCalendar({
   const maxCount = Math.max(1, ...weeks.flat().map((date) => countsByDate.get(date) ?? 0));
 
   function moveMonths(monthCount: number): void {
-    const target = getMonthStart(monthStart, monthCount);
-    if (target < ARCHIVE_START_DATE) setMonthStart(ARCHIVE_START_DATE);
-    else setMonthStart(target > lastMonthStart ? lastMonthStart : target);
+    setMonthStart(
+      clampDate(getMonthStart(monthStart, monthCount), ARCHIVE_START_DATE, lastMonthStart),
+    );
   }
 
   function renderCell(date: UtcDate): ReactNode {

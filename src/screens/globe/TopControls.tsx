@@ -1,5 +1,6 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +17,17 @@ import { formatDate } from '@/models/timeFormat';
 interface TopControlsProps {
   date: UtcDate;
   onOpenCalendar: () => void;
+  onOpenSearch: () => void;
   onOpenLegend: () => void;
 }
 
-export function TopControls({ date, onOpenCalendar, onOpenLegend }: TopControlsProps): ReactNode {
-  const { t } = useTranslation(['globe', 'event']);
+export function TopControls({
+  date,
+  onOpenCalendar,
+  onOpenSearch,
+  onOpenLegend,
+}: TopControlsProps): ReactNode {
+  const { t } = useTranslation(['globe', 'event', 'search']);
   return (
     <View style={styles.controls}>
       <Glass style={styles.dateSurface}>
@@ -43,6 +50,9 @@ export function TopControls({ date, onOpenCalendar, onOpenLegend }: TopControlsP
             {t('event:utc')}
           </Text>
         </Touchable>
+      </Glass>
+      <Glass>
+        <IconButton icon={faMagnifyingGlass} label={t('search:title')} onPress={onOpenSearch} />
       </Glass>
       <Glass>
         <IconButton icon={faCircleInfo} label={t('legend.title')} onPress={onOpenLegend} />

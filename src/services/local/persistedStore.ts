@@ -9,6 +9,7 @@ import { decodeRecord, encodeRecord } from './versionedRecord';
  * it has read, never treats a read error as empty storage, and changes only after a stored write.
  */
 export interface PersistedStore<State> {
+  storageKey: string;
   store: StoreApi<State>;
   /** Resolves to the current state. Rejects when storage cannot be read; a later call retries. */
   loadState(): Promise<State>;
@@ -50,6 +51,7 @@ export function createPersistedStore<State>(
   }
 
   return {
+    storageKey,
     store,
     loadState: () => mutex.runExclusive(readState),
     updateState: (getNextState) =>

@@ -1,0 +1,29 @@
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/theme';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <View accessible role="alert" aria-live="assertive" style={styles.error}>
+      <Icon icon={faCircleExclamation} size={13} color={colors.danger} />
+      <Text variant="metadata" weight="medium" color={colors.danger} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingTop: 6,
+    paddingHorizontal: 14,
+  },
+  message: { flex: 1 },
+});
