@@ -1,40 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+/** The browser preview: the real App, with stand-ins for the phone handed in as services. */
 import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
-import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { App } from '@/App';
-import { createServices } from '@/services/createServices';
-import { systemClock } from '@/services/systemClock';
+import { PhoneFrame } from './preview/PhoneFrame';
+import { PreviewApp } from './preview/PreviewApp';
 
-import { GlobeFrame } from './preview/GlobeFrame';
+const MAX_PHONE_WIDTH = 600;
 
-const apiBaseUrl = process.env.EXPO_PUBLIC_API_BASE_URL ?? 'http://localhost:8080';
-
-const services = {
-  ...createServices({
-    config: { apiBaseUrl, globeUrl: `${apiBaseUrl}/globe/`, version: 'preview' },
-    clock: systemClock,
-    storage: AsyncStorage,
-    logWarning: console.warn,
-    openBrowser: async (url) => void window.open(url, '_blank', 'noopener'),
-    playHaptic: () => undefined,
-    onReconnect(listener) {
-      window.addEventListener('online', listener);
-      return () => window.removeEventListener('online', listener);
-    },
-  }),
-  views: { GlobeView: GlobeFrame, TileMap: null },
-};
-
-function PreviewRoot(): ReactNode {
-  return (
-    <SafeAreaProvider>
-      <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-        <App services={services} />
-      </SafeAreaInsetsContext>
-    </SafeAreaProvider>
-  );
-}
-
-registerRootComponent(PreviewRoot);
+// A desktop window shows a frame with controls. The frame loads this page again at phone size.
+registerRootComponent(window.innerWidth > MAX_PHONE_WIDTH ? PhoneFrame : PreviewApp);

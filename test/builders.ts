@@ -1,4 +1,5 @@
 import { FRONT_NAMES } from '@/constants/vocabulary';
+import { type AlertDraft, type AlertRule, NEW_ALERT_DRAFT } from '@/models/alerts/alertRule';
 import type { Front, ReportedEvent, SourceRef, Strait } from '@/models/api';
 
 export function buildSource(overrides: Partial<SourceRef> = {}): SourceRef {
@@ -53,4 +54,20 @@ export function buildStrait(overrides: Partial<Strait> = {}): Strait {
     note: 'Traffic is moving.',
     ...overrides,
   };
+}
+
+export function buildAlertRule(overrides: Partial<AlertRule> = {}): AlertRule {
+  return {
+    ...NEW_ALERT_DRAFT,
+    id: 'rule-1',
+    name: 'Red Sea',
+    fronts: ['red_sea'],
+    enabled: true,
+    createdAt: '2024-01-01T00:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildAlertDraft(overrides: Partial<AlertDraft> = {}): AlertDraft {
+  return { ...NEW_ALERT_DRAFT, fronts: ['red_sea'], ...overrides };
 }
