@@ -3,6 +3,7 @@
  * Tiles are Web Mercator with y pointing south. At zoom z the world is 512 × 2^z points wide.
  */
 import type { BoundingBox } from '../models/eventGeometry';
+import { isInsideBounds } from '../models/map/mercator';
 import { getTileCenter, type TileId } from '../models/map/tileGrid';
 
 export type { TileId };
@@ -80,13 +81,17 @@ export const HILLSHADE_TILE_SIZE = 512;
 /** Every vector tile up to this zoom has a hillshade tile. */
 export const HILLSHADE_MAX_ZOOM = 5;
 
+/** The zooms of the tiles that ship inside the app, in basemapData/. */
+export const BUNDLED_TILE_ZOOMS = [0, 2, 4, 6];
+export const BUNDLED_HILLSHADE_ZOOM = 4;
+
 /** Returns whether the server has tile. Where it has none, draw the nearest ancestor. */
 export function hasBasemapTile(tile: TileId): boolean {
-  const { lat, lon } = getTileCenter(tile);
-  return BASEMAP_AREAS.some(({ minZoom, maxZoom, bounds: [west, south, east, north] }) => {
-    const isInsideBounds = lon > west && lon < east && lat > south && lat < north;
-    return isInsideBounds && tile.z >= minZoom && tile.z <= maxZoom;
-  });
+  const center = getTileCenter(tile);
+  return BASEMAP_AREAS.some(
+    ({ minZoom, maxZoom, bounds }) =>
+      tile.z >= minZoom && tile.z <= maxZoom && isInsideBounds(center, bounds),
+  );
 }
 
 /** Fills in pathTemplate, which is VECTOR_TILE_PATH or HILLSHADE_TILE_PATH. */

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../eventGeometry';
+import type { BoundingBox, Coordinates } from '../eventGeometry';
 
 /** A position on the screen in points, or on the Web Mercator world square from 0 to 1. */
 export interface Point {
@@ -6,8 +6,26 @@ export interface Point {
   y: number;
 }
 
+/** An axis-aligned rectangle, in the same units as a Point. */
+export interface Box {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_LATITUDE = 85.0511;
+
+/** Returns the side of the world square at zoom, in points. */
+export function getWorldSize(zoom: number): number {
+  'worklet';
+  return 512 * 2 ** zoom;
+}
+
+export function createBox({ x, y }: Point, halfWidth: number, halfHeight = halfWidth): Box {
+  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+}
 
 export function projectToWorld({ lat, lon }: Coordinates): Point {
   const latRadians = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
@@ -17,4 +35,9 @@ export function projectToWorld({ lat, lon }: Coordinates): Point {
 export function unprojectFromWorld({ x, y }: Point): Coordinates {
   const latRadians = Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI));
   return { lat: latRadians / RADIANS_PER_DEGREE, lon: (x - 0.5) * 360 };
+}
+
+export function isInsideBounds({ lat, lon }: Coordinates, bounds: BoundingBox): boolean {
+  const [west, south, east, north] = bounds;
+  return lon >= west && lon <= east && lat >= south && lat <= north;
 }
