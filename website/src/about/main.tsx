@@ -1,0 +1,4 @@
+import { renderPage } from '../page/renderPage';
+import { AboutPage } from './AboutPage';
+
+renderPage(<AboutPage />);

@@ -1,0 +1,35 @@
+.date-stepper {
+  display: flex;
+  min-width: 0;
+
+  .button {
+    flex-wrap: wrap;
+    gap: 0 8px;
+    padding-inline: 14px;
+    border-radius: inherit;
+    background-color: transparent;
+    font-size: 0.9375rem;
+  }
+
+  @media (width < 360px) {
+    .button svg {
+      display: none;
+    }
+  }
+
+  @media (width < 760px) {
+    .icon-button {
+      display: none;
+    }
+  }
+
+  /* A fixed width keeps "Next day" under the pointer from one date to the next. */
+  @media (width >= 760px) {
+    flex: none;
+
+    .button {
+      width: 11.5rem;
+      padding: 0;
+    }
+  }
+}

@@ -1,0 +1,72 @@
+.calendar {
+  display: grid;
+  gap: 12px;
+  padding: 4px clamp(4px, 15vw - 44px, 14px) 16px;
+  text-align: center;
+}
+
+.calendar__header {
+  display: flex;
+  justify-content: space-between;
+}
+
+.calendar__month {
+  position: relative;
+  display: flex;
+  align-items: center;
+
+  select {
+    padding-right: 36px;
+    border: 0;
+    appearance: none;
+    color: inherit;
+    font-family: inherit;
+    font-size: 1rem;
+    cursor: pointer;
+  }
+
+  svg {
+    position: absolute;
+    right: 14px;
+    pointer-events: none;
+  }
+}
+
+.calendar__grid {
+  display: grid;
+  grid-template: 1.5rem repeat(6, 3.125rem) / repeat(7, 1fr);
+}
+
+.calendar__day {
+  position: relative;
+  display: grid;
+  place-content: center;
+  border: 2px solid var(--color-screen);
+  border-radius: calc(var(--radius-card) + 2px);
+  outline-offset: -2px;
+  font-weight: 700;
+  line-height: 1.2;
+  isolation: isolate;
+
+  small {
+    font-size: 0.75rem;
+    font-weight: 400;
+  }
+
+  &[aria-pressed='true'] {
+    background-color: var(--color-text);
+    color: var(--color-text-on-fill);
+
+    .calendar__shade {
+      display: none;
+    }
+  }
+}
+
+.calendar__shade {
+  position: absolute;
+  inset: 0;
+  z-index: -1;
+  border-radius: var(--radius-card);
+  background: var(--color-accent);
+}

@@ -1,0 +1,37 @@
+/** Every function rejects on a timeout, a network error, an unexpected status or a malformed body. */
+import type { DayIndexEntry, ReportedEvent } from '@/models/api';
+import {
+  type EventLookup,
+  parseDayIndex,
+  parseEventLookup,
+  parseEvents,
+} from '@/models/apiParsing';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+async function fetchJson(
+  path: string,
+  expectedStatuses = [200],
+): Promise<{ status: number; body: unknown }> {
+  const response = await fetch(path, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  if (!expectedStatuses.includes(response.status)) {
+    throw new Error(`GET ${path} returned status ${response.status}`);
+  }
+  return { status: response.status, body: await response.json() };
+}
+
+export async function fetchDayIndex(): Promise<DayIndexEntry[]> {
+  const { body } = await fetchJson('/days/index.json');
+  return parseDayIndex(body, console.warn);
+}
+
+export async function fetchDay(fileKey: string): Promise<ReportedEvent[]> {
+  const { body } = await fetchJson(`/days/${encodeURIComponent(fileKey)}.json`);
+  return parseEvents(body, console.warn);
+}
+
+export async function fetchEvent(eventId: string): Promise<EventLookup> {
+  const path = `/events/${encodeURIComponent(eventId)}.json`;
+  const { status, body } = await fetchJson(path, [200, 404, 410]);
+  return parseEventLookup(status, body);
+}

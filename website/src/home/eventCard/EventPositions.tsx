@@ -1,0 +1,72 @@
+import './EventPositions.css';
+
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import type { ReactNode } from 'react';
+
+import type { ReportedEvent } from '@/models/api';
+import { getEventStages } from '@/models/eventGeometry';
+import { getHardwareLabel, getStageDescription, getStageLabel } from '@/models/eventLabels';
+
+import { HardwareGlyph, StageGlyph } from '../../components/glyphs';
+import { Icon } from '../../components/Icon';
+
+/** The launch, interception and impact as a sequence, then the named hardware. */
+export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
+  const stages = getEventStages(event);
+  return (
+    <>
+      <ol aria-label="Positions" className="positions card">
+        {stages.length === 0 && (
+          <PositionRow label="Location not reported" value={event.locationName}>
+            <Icon icon={faLocationDot} />
+          </PositionRow>
+        )}
+        {stages.map((stage) => (
+          <PositionRow
+            key={stage.type}
+            label={getStageLabel(event, stage)}
+            value={getStageDescription(event, stage)}
+            isEstimated={stage.isEstimated}
+          >
+            <StageGlyph type={stage.type} isEstimated={stage.isEstimated} />
+          </PositionRow>
+        ))}
+      </ol>
+      {event.hardware.length > 0 && (
+        <ul aria-label="Hardware" className="positions card">
+          {event.hardware.map((hardware, index) => (
+            <PositionRow
+              key={index}
+              label={getHardwareLabel(hardware)}
+              value={hardware.label}
+              isEstimated={hardware.estimated}
+            >
+              <HardwareGlyph type={hardware.type} isEstimated={hardware.estimated} />
+            </PositionRow>
+          ))}
+        </ul>
+      )}
+    </>
+  );
+}
+
+interface PositionRowProps {
+  label: string;
+  value?: string;
+  isEstimated?: boolean;
+  /** The glyph. */
+  children: ReactNode;
+}
+
+function PositionRow({ label, value, isEstimated, children }: PositionRowProps): ReactNode {
+  return (
+    <li className="position">
+      <span className="position__glyph">{children}</span>
+      <p className="position__heading">
+        <span className="metadata">{label}</span>
+        {isEstimated && <span className="position__estimate tag">Estimated position</span>}
+      </p>
+      <p className="label">{value}</p>
+    </li>
+  );
+}

@@ -1,0 +1,30 @@
+.replay-bar {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  gap: 12px;
+  min-width: 0;
+  padding: 5px 18px 5px 5px;
+
+  > button {
+    background-color: var(--color-text);
+    color: var(--color-text-on-fill);
+  }
+}
+
+.replay-bar__labels {
+  display: flex;
+  justify-content: space-between;
+  gap: 6px;
+  white-space: nowrap;
+
+  strong {
+    overflow: hidden;
+    color: var(--color-text);
+    text-overflow: ellipsis;
+  }
+
+  @media (width < 360px) {
+    font-size: 0.75rem;
+  }
+}

@@ -1,0 +1,47 @@
+import './ReplayBar.css';
+
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
+import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { getPlaybackPositionMs, isPlaying } from '@/models/playback';
+import { getReplayClockMs, REPLAY_SPEED } from '@/models/replayTimeline';
+import { formatUtcClockTime } from '@/models/timeFormat';
+
+import { IconButton } from '../../components/IconButton';
+import { Scrubber } from './Scrubber';
+import type { Replay } from './useReplay';
+
+const POSITION_UPDATE_INTERVAL_MS = 40;
+
+export function ReplayBar({ replay, idleLabel }: { replay: Replay; idleLabel: string }): ReactNode {
+  const { playback, timeline } = replay;
+  const isRunning = isPlaying(playback);
+  const [nowMs, setNowMs] = useState(0);
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => setNowMs(Date.now()), POSITION_UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+
+  const positionMs = playback ? getPlaybackPositionMs(playback, nowMs) : 0;
+  const clockMs = getReplayClockMs(timeline, positionMs);
+  const clockText = clockMs === null ? 'Time not reported' : formatUtcClockTime(clockMs);
+
+  return (
+    <div className="replay-bar glass">
+      <IconButton
+        icon={isRunning ? faPause : faPlay}
+        label={isRunning ? 'Pause' : 'Play'}
+        onClick={replay.toggleReplay}
+      />
+      <Scrubber replay={replay} positionMs={Math.min(positionMs, timeline.durationMs)}>
+        <p className="replay-bar__labels metadata">
+          <strong>{playback ? clockText : idleLabel}</strong>
+          {playback && clockMs !== null && <span>{REPLAY_SPEED}×</span>}
+        </p>
+      </Scrubber>
+    </div>
+  );
+}

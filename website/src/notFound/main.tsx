@@ -1,0 +1,4 @@
+import { renderPage } from '../page/renderPage';
+import { NotFoundPage } from './NotFoundPage';
+
+renderPage(<NotFoundPage />);
