@@ -33,6 +33,7 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),
+		newImportCommand(),
 		newPublishCommand(),
 		newRetractCommand(),
 		newExportCommand(),

@@ -45,6 +45,12 @@ func runServer(ctx context.Context, config serveConfig, listener net.Listener, s
 		return err
 	}
 
+	stopImports, err := startImportSchedule(ctx, store, logger)
+	if err != nil {
+		return err
+	}
+	defer stopImports()
+
 	// Connections wait in the listener's backlog during this load, so a restart causes no 503.
 	if err := refresher.Refresh(ctx); err != nil {
 		logger.ErrorContext(ctx, "no snapshot; answering 503 until one loads", "error", err)

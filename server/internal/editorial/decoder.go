@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"reflect"
 	"slices"
-	"strconv"
 	"strings"
 	"time"
 
@@ -12,9 +11,6 @@ import (
 
 	"groundtrack/server/internal/event"
 )
-
-// Each layout requires an offset. The YAML library alone would read a time without one as UTC.
-var timeLayouts = []string{time.RFC3339, "2006-01-02T15:04Z07:00", "2006-01-02 15:04:05Z07:00", "2006-01-02 15:04Z07:00"}
 
 // decoder fills a struct from a YAML node by the API's field names. It continues after an error,
 // and keeps the node of each field path, such as sources[0].url, so that any error can name its line.
@@ -100,40 +96,6 @@ func (d *decoder) decodeMapping(field string, node *yaml.Node, target reflect.Va
 	}
 }
 
-func (d *decoder) decodeScalar(field string, node *yaml.Node, target reflect.Value) {
-	text := strings.TrimSpace(node.Value)
-	var rule string
-	var err error
-	switch pointer := target.Addr().Interface().(type) {
-	case *time.Time:
-		rule = "must be a date and time with an offset, such as 2024-01-15T13:05:00Z or 2024-01-15T16:05:00+03:00"
-		*pointer, err = parseTime(text)
-	case *int:
-		rule = "must be a whole number"
-		*pointer, err = strconv.Atoi(text)
-	case *float64:
-		rule = "must be decimal degrees with a point, such as -12.5"
-		*pointer, err = strconv.ParseFloat(text, 64)
-	case *bool:
-		rule = "must be true or false, without quotes"
-		err = node.Load(pointer)
-	default:
-		target.SetString(text)
-	}
-	if err != nil {
-		d.addError(field, rule, node.Value)
-	}
-}
-
-func parseTime(text string) (parsed time.Time, err error) {
-	for _, layout := range timeLayouts {
-		if parsed, err = time.Parse(layout, text); err == nil {
-			return parsed, nil
-		}
-	}
-	return time.Time{}, err
-}
-
 func (d *decoder) addError(field, rule, value string) {
 	d.errors = append(d.errors, event.FieldError{Field: field, Rule: rule, Value: value})
 }
@@ -143,7 +105,8 @@ func (d *decoder) addValidationErrors(violations []event.FieldError) {
 	decodingErrors := d.errors
 	for _, violation := range violations {
 		isConsequence := slices.ContainsFunc(decodingErrors, func(cause event.FieldError) bool {
-			return isWithinField(violation.Field, cause.Field) || isWithinField(cause.Field, violation.Field)
+			isCoordinate := cause.Field == violation.Field+".lat" || cause.Field == violation.Field+".lon"
+			return isCoordinate || isWithinField(violation.Field, cause.Field)
 		})
 		if !isConsequence {
 			d.errors = append(d.errors, violation)
@@ -153,7 +116,7 @@ func (d *decoder) addValidationErrors(violations []event.FieldError) {
 
 func (d *decoder) getText(field string) string {
 	if node := d.nodes[field]; node != nil {
-		return strings.TrimSpace(node.Value)
+		return normalizeText(node.Value)
 	}
 	return ""
 }

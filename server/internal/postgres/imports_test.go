@@ -42,9 +42,7 @@ func TestRepeatedImportCreatesNoRevision(t *testing.T) {
 	actual := importEvents(t, store, imported)
 
 	assert.Equal(t, event.ImportCounts{Unchanged: 1}, actual)
-	revision, err := store.LoadLatestRevision(t.Context())
-	require.NoError(t, err)
-	assert.EqualValues(t, 1, revision)
+	assert.Equal(t, 1, loadRevision(t, store))
 }
 
 func TestImportIsReplacedByEarlierEditorRecord(t *testing.T) {
@@ -53,8 +51,7 @@ func TestImportIsReplacedByEarlierEditorRecord(t *testing.T) {
 	edited := eventtest.BuildEvent("editor-1", occurredAt)
 	imported := eventtest.BuildEvent("wp-1", occurredAt)
 	imported.Sources = edited.Sources
-	_, err := store.Publish(t.Context(), event.Publication{Events: []event.Event{edited}}, now)
-	require.NoError(t, err)
+	publishRecords(t, store, event.Publication{Events: []event.Event{edited}})
 
 	importEvents(t, store, imported)
 
