@@ -1,6 +1,6 @@
 import { FRONT_NAMES } from '@/constants/vocabulary';
 import { type AlertDraft, type AlertRule, NEW_ALERT_DRAFT } from '@/models/alerts/alertRule';
-import type { Front, ReportedEvent, SourceRef, Strait } from '@/models/api';
+import type { Feed, Front, ReportedEvent, SourceRef, Strait } from '@/models/api';
 
 export function buildSource(overrides: Partial<SourceRef> = {}): SourceRef {
   return {
@@ -54,6 +54,21 @@ export function buildStrait(overrides: Partial<Strait> = {}): Strait {
     note: 'Traffic is moving.',
     ...overrides,
   };
+}
+
+/** Returns eventCount events that differ only in their id. */
+export function buildEvents(
+  eventCount: number,
+  overrides: Partial<ReportedEvent> = {},
+): ReportedEvent[] {
+  const theater = overrides.theater ?? 'red_sea';
+  return Array.from({ length: eventCount }, (_, index) =>
+    buildEvent({ id: `${theater}-${index}`, ...overrides }),
+  );
+}
+
+export function buildFeed(overrides: Partial<Feed> = {}): Feed {
+  return { events: [], fronts: [], straits: [], ...overrides };
 }
 
 export function buildAlertRule(overrides: Partial<AlertRule> = {}): AlertRule {

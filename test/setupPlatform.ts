@@ -19,6 +19,6 @@ jest
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
+  clearTimeout: (timerId) => clearTimeout(Number(timerId)),
+  clearInterval: (timerId) => clearInterval(Number(timerId)),
 });

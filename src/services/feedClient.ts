@@ -48,6 +48,9 @@ export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedC
         headers: etag ? { 'If-None-Match': etag } : {},
         validateStatus: (status) => status === HttpStatusCode.Ok || otherStatuses.includes(status),
       });
+    } catch (error) {
+      if (!controller.signal.aborted) throw error;
+      throw new Error(`GET ${path} timed out after ${REQUEST_TIMEOUT_MS} ms`);
     } finally {
       clearTimeout(timer);
     }
