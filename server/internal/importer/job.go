@@ -19,7 +19,9 @@ type Job struct {
 	Now time.Time
 	// FirstDay is the start of the earliest UTC day to import.
 	FirstDay time.Time
-	Logger   *slog.Logger
+	// BuildID is Runner.BuildID. A source reads again whatever a build with another ID imported.
+	BuildID string
+	Logger  *slog.Logger
 
 	runner      *Runner
 	checkpoints map[string]json.RawMessage

@@ -36,6 +36,8 @@ type Source interface {
 type Runner struct {
 	Store   Store
 	Sources []Source
+	// BuildID identifies the code that converts records to events. It must not be empty.
+	BuildID string
 	Now     func() time.Time
 	Logger  *slog.Logger
 	// OnProgress is optional. It is called from each source's goroutine.
@@ -86,6 +88,7 @@ func (r *Runner) runSource(ctx context.Context, source Source, now time.Time, da
 	job := &Job{
 		Now:      now,
 		FirstDay: computeFirstDay(now, dayCount),
+		BuildID:  r.BuildID,
 		Logger:   r.Logger.With("source", source.Origin()),
 		runner:   r,
 		result:   Result{Origin: source.Origin(), SkippedCounts: map[string]int{}},

@@ -36,7 +36,7 @@ func createCommittingSource(events ...event.Event) fakeSource {
 }
 
 func createRunner(store importer.Store, sources ...importer.Source) *importer.Runner {
-	return &importer.Runner{Store: store, Sources: sources, Now: time.Now, Logger: slog.New(slog.DiscardHandler)}
+	return &importer.Runner{Store: store, Sources: sources, BuildID: "build-1", Now: time.Now, Logger: slog.New(slog.DiscardHandler)}
 }
 
 func TestFailedSourceDoesNotStopOthers(t *testing.T) {

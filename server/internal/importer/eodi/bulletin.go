@@ -33,21 +33,23 @@ type bulletin struct {
 	Launched     struct {
 		Total count `json:"total"`
 	} `json:"lanzados"`
-	LaunchAreas    []string `json:"zonas_lanzamiento"`
-	Downed         count    `json:"derribados"`
-	DownedCategory string   `json:"derribados_categoria"`
-	Jammed         count    `json:"perdidos_guerra_electronica"`
-	HitLocations   count    `json:"localizaciones_impacto"`
-	HitRegions     []string `json:"lugares_impacto"`
-	Regions        []struct {
-		Code   string `json:"region"`
-		Downed count  `json:"derribados"`
-	} `json:"regiones"`
-	Sources []struct {
+	LaunchAreas    []string      `json:"zonas_lanzamiento"`
+	Downed         count         `json:"derribados"`
+	DownedCategory string        `json:"derribados_categoria"`
+	Jammed         count         `json:"perdidos_guerra_electronica"`
+	HitLocations   count         `json:"localizaciones_impacto"`
+	HitRegions     []string      `json:"lugares_impacto"`
+	Regions        []namedRegion `json:"regiones"`
+	Sources        []struct {
 		Outlet      string  `json:"medio"`
 		URL         string  `json:"enlace"`
 		PublishedAt instant `json:"fecha"`
 	} `json:"fuentes"`
+}
+
+type namedRegion struct {
+	Code   string `json:"region"`
+	Downed count  `json:"derribados"`
 }
 
 // shift is the day or the night that a bulletin covers. A night has the date of the morning on which it ends.
@@ -98,5 +100,10 @@ func decodeBulletin(record json.RawMessage) (bulletin, error) {
 	case b.DownedCategory != categoryDowned && b.DownedCategory != categoryDownedOrNeutralised:
 		return bulletin{}, fmt.Errorf("unknown derribados_categoria %q", b.DownedCategory)
 	}
-	return b, nil
+
+	var err error
+	if b.Direction == directionAgainstUkraine && len(b.LaunchAreas) == 0 {
+		b.LaunchAreas, err = decodeQuotedLaunchAreas(record)
+	}
+	return b, err
 }

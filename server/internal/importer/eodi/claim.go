@@ -12,7 +12,8 @@ var englishOutlets = map[string]string{
 	"Повітряні Сили ЗС України": "Ukrainian Air Force",
 }
 
-// crimeanRegionCodes appear in Ukraine's bulletins as the origin of an attack, never as its target.
+const donetskRegionCode = "UA-14"
+
 var crimeanRegionCodes = []string{"UA-40", "UA-43"}
 
 type claimKey struct {
@@ -87,12 +88,21 @@ func (c *claim) addBulletin(b bulletin) {
 			c.launchAreas = append(c.launchAreas, name)
 		}
 	}
-	for _, region := range b.Regions {
-		isOrigin := b.Direction == directionAgainstUkraine && slices.Contains(crimeanRegionCodes, region.Code)
-		if !isOrigin {
-			c.downedByRegion[region.Code] += region.Downed.value
-		}
+	for _, region := range listAttackedRegions(b) {
+		c.downedByRegion[region.Code] += region.Downed.value
 	}
+}
+
+// listAttackedRegions returns b.Regions without launch areas. Ukraine's bulletins name Crimea only as an origin,
+// so a list with Crimea in it includes the launch areas, of which Donetsk can be one.
+func listAttackedRegions(b bulletin) []namedRegion {
+	isCrimean := func(region namedRegion) bool { return slices.Contains(crimeanRegionCodes, region.Code) }
+	if b.Direction != directionAgainstUkraine || !slices.ContainsFunc(b.Regions, isCrimean) {
+		return b.Regions
+	}
+	return slices.DeleteFunc(slices.Clone(b.Regions), func(region namedRegion) bool {
+		return isCrimean(region) || region.Code == donetskRegionCode
+	})
 }
 
 // isRestatedBy reports whether b is a follow-up that repeats the downed count of a complete bulletin.

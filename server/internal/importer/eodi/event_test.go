@@ -25,7 +25,7 @@ func TestEventHasEveryFieldOfBulletin(t *testing.T) {
 		ReportedAt:    publishedAt,
 		Title:         "Ukraine says it downed 19 of 20 Russian drones",
 		Summary: "Ukraine’s air force says Russia launched 20 drones overnight into 5 March 2024, from the direction of " +
-			"Kursk. It says air defences downed 19. Region named: Kharkiv. This is one side’s claim.",
+			"Kursk. It says air defences downed 19. Region named: Kharkiv. This is one side’s claim, and counts drones only.",
 		LocationName: "Kharkiv Oblast",
 		Severity:     1,
 		Kind:         event.KindDrone,
@@ -120,6 +120,7 @@ func TestUnsupportedInterceptionIsNotDrawn(t *testing.T) {
 		"a known and an unknown region":      buildRussianRecord(4, buildRegion("RU-BEL", 0), buildRegion("RU-XXX", 0)),
 		"highest count in an unknown region": buildRussianRecord(4, buildRegion("RU-BEL", 1), buildRegion("RU-XXX", 3)),
 		"Crimea in Ukraine's bulletin":       buildRecord(5, object{"regiones": []object{buildRegion("UA-43", 0)}}),
+		"Donetsk listed with Crimea":         buildRecord(5, object{"regiones": []object{buildRegion("UA-14", 0), buildRegion("UA-43", 0)}}),
 		"no downed count":                    buildRecord(5, object{"regiones": []object{buildRegion("UA-63", 0)}, "derribados": unknownCount}),
 	} {
 		assert.Nil(t, convertRecords(t, record).Interception, name)

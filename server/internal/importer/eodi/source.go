@@ -14,10 +14,6 @@ import (
 	"groundtrack/server/internal/importer/publisher"
 )
 
-// rulesVersion must be incremented with every change that gives different events for the same document.
-// The next import then rebuilds all events.
-const rulesVersion = 1
-
 const (
 	checkpointKey     = "document"
 	requestsPerMinute = 10
@@ -35,9 +31,9 @@ const (
 
 // checkpoint describes the most recently imported document.
 type checkpoint struct {
-	ETag         string    `json:"etag"`
-	FirstDay     time.Time `json:"firstDay"`
-	RulesVersion int       `json:"rulesVersion"`
+	ETag     string    `json:"etag"`
+	FirstDay time.Time `json:"firstDay"`
+	BuildID  string    `json:"buildId"`
 	// ExpiresAt is the earliest end of a period that had not ended, or zero if all had.
 	ExpiresAt time.Time `json:"expiresAt,omitzero"`
 	// EventTimes maps the ID of every imported event to its OccurredAt.
@@ -47,7 +43,7 @@ type checkpoint struct {
 // isCurrent reports whether job would gain nothing from importing the same document again.
 func (c checkpoint) isCurrent(job *importer.Job) bool {
 	isExpired := !c.ExpiresAt.IsZero() && !job.Now.Before(c.ExpiresAt)
-	return c.RulesVersion >= rulesVersion && !c.FirstDay.After(job.FirstDay) && !isExpired
+	return c.BuildID == job.BuildID && !c.FirstDay.After(job.FirstDay) && !isExpired
 }
 
 // Source imports EODI's ucrania.json.
@@ -90,11 +86,11 @@ func (s *Source) Import(ctx context.Context, job *importer.Job) error {
 	}
 
 	next := checkpoint{
-		ETag:         response.Header.Get("ETag"),
-		FirstDay:     job.FirstDay,
-		RulesVersion: rulesVersion,
-		ExpiresAt:    findNextPeriodEnd(bulletins, job.Now),
-		EventTimes:   previous.EventTimes,
+		ETag:       response.Header.Get("ETag"),
+		FirstDay:   job.FirstDay,
+		BuildID:    job.BuildID,
+		ExpiresAt:  findNextPeriodEnd(bulletins, job.Now),
+		EventTimes: previous.EventTimes,
 	}
 	var batch importer.Batch
 	for _, c := range mergeBulletins(selectBulletins(job, bulletins)) {

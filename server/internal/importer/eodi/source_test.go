@@ -1,7 +1,6 @@
 package eodi
 
 import (
-	"encoding/json"
 	"testing"
 	"time"
 
@@ -65,18 +64,11 @@ func TestFullImportAfterPartialImportAddsOlderEvents(t *testing.T) {
 	assert.Equal(t, event.ImportCounts{Added: 1, Unchanged: 1}, actual.ImportCounts)
 }
 
-func TestOlderRulesVersionRebuildsEvents(t *testing.T) {
+func TestNewBuildReadsUnchangedDocumentAgain(t *testing.T) {
 	t.Parallel()
 	fixture := createSourceFixture(t, buildRecord(5))
 	fixture.ImportAll()
-	state, err := fixture.Store.LoadImportState(t.Context(), event.OriginEODI)
-	require.NoError(t, err)
-	var stored checkpoint
-	require.NoError(t, json.Unmarshal(state[checkpointKey], &stored))
-	stored.RulesVersion--
-	state[checkpointKey] = []byte(encodeJSON(t, stored))
-	_, err = fixture.Store.ApplyImport(t.Context(), event.ImportBatch{Origin: event.OriginEODI, State: state})
-	require.NoError(t, err)
+	fixture.BuildID = "build-2"
 
 	actual := fixture.ImportAll()
 
@@ -101,7 +93,7 @@ func TestLaterBulletinChangesEventOfItsShift(t *testing.T) {
 
 	fixture.ImportAll()
 
-	assert.Equal(t, "Russia says it downed 5 Ukrainian drones", fixture.LoadOnlyEvent().Title)
+	assert.Equal(t, "Russia says it downed 5 Ukrainian drones overnight", fixture.LoadOnlyEvent().Title)
 }
 
 func TestWithdrawnBulletinRemovesItsEvent(t *testing.T) {

@@ -38,10 +38,22 @@ func formatTitle(c *claim) string {
 		}
 	}
 	title := fmt.Sprintf("%s says it %s %s", p.defender, getDownedVerb(c), drones)
-	if titleWithRegion := title + formatSoleRegion(c); len(titleWithRegion) <= maxTitleLength {
-		return titleWithRegion
+	if qualifiedTitle := title + formatTitleQualifier(c); len(qualifiedTitle) <= maxTitleLength {
+		return qualifiedTitle
 	}
 	return title
+}
+
+// formatTitleQualifier returns the sole region, " overnight" or "". Russia reports both shifts on most days,
+// and its two totals for one date would otherwise read as a contradiction.
+func formatTitleQualifier(c *claim) string {
+	if soleRegion := formatSoleRegion(c); soleRegion != "" {
+		return soleRegion
+	}
+	if c.direction == directionAgainstRussia && c.shift.Type == shiftNight {
+		return " overnight"
+	}
+	return ""
 }
 
 func formatSummary(c *claim) string {
@@ -112,14 +124,14 @@ func formatHits(c *claim) string {
 	if c.hitLocations.value == 0 {
 		return ""
 	}
-	return fmt.Sprintf("It reports hits at %s.", formatQuantity(c.hitLocations, "location"))
+	return fmt.Sprintf("It reports hits in %s.", formatQuantity(c.hitLocations, "location"))
 }
 
 func formatRegions(c *claim) string {
 	var counted, uncounted []string
 	countedSum := 0
 	for _, region := range c.listRegions() {
-		name := strings.TrimSuffix(region.name, " Oblast")
+		name := shortenRegionName(region.name)
 		if region.downedCount > 0 {
 			counted = append(counted, fmt.Sprintf("%s %d", name, region.downedCount))
 			countedSum += region.downedCount
@@ -145,11 +157,20 @@ func formatRegions(c *claim) string {
 	return text
 }
 
+// shortenRegionName omits "Oblast" unless the region's capital is a region of its own.
+func shortenRegionName(name string) string {
+	if name == "Kyiv Oblast" || name == "Moscow Oblast" {
+		return name
+	}
+	return strings.TrimSuffix(name, " Oblast")
+}
+
+// formatCaveat mentions drones because EODI omits the missiles that the same bulletin reports.
 func formatCaveat(c *claim) string {
 	if c.bulletinCount > 1 {
-		return fmt.Sprintf("This is one side’s claim, added up from %d bulletins.", c.bulletinCount)
+		return fmt.Sprintf("This is one side’s claim, added up from %d bulletins, and counts drones only.", c.bulletinCount)
 	}
-	return "This is one side’s claim."
+	return "This is one side’s claim, and counts drones only."
 }
 
 // formatQuantity returns "1 drone", "12 drones" or "at least 12 drones".

@@ -14,7 +14,7 @@ func TestTitleAttributesClaim(t *testing.T) {
 		"Ukraine says it downed or neutralised 19 of 20 Russian drones": buildRecord(5, neutralised),
 		"Ukraine says it downed at least 15 Russian drones":             buildRecord(5, object{"derribados": object{"min": 15, "max": 20}}),
 		"Ukraine says Russia launched 20 drones":                        buildRecord(5, object{"derribados": unknownCount}),
-		"Russia says it downed 1 Ukrainian drone":                       buildRussianRecord(1),
+		"Russia says it downed 1 Ukrainian drone overnight":             buildRussianRecord(1),
 		"Russia says it downed 3 Ukrainian drones over Kursk Oblast":    buildRussianRecord(3, buildRegion("RU-KRS", 3)),
 	} {
 		assert.Equal(t, expected, convertRecords(t, record).Title)
@@ -24,7 +24,14 @@ func TestTitleAttributesClaim(t *testing.T) {
 func TestTitleOmitsRegionWithoutStatedCount(t *testing.T) {
 	actual := convertRecords(t, buildRussianRecord(3, buildRegion("UA-43", 0)))
 
-	assert.Equal(t, "Russia says it downed 3 Ukrainian drones", actual.Title)
+	assert.Equal(t, "Russia says it downed 3 Ukrainian drones overnight", actual.Title)
+}
+
+func TestTitleOfDayShiftHasNoQualifier(t *testing.T) {
+	record := buildRussianRecord(3)
+	record["jornada"] = object{"tipo": "dia", "hasta": "2024-03-05"}
+
+	assert.Equal(t, "Russia says it downed 3 Ukrainian drones", convertRecords(t, record).Title)
 }
 
 func TestTitleOmitsRegionBeyondSeventyCharacters(t *testing.T) {
@@ -58,7 +65,7 @@ func TestSummaryStatesEveryReportedFigure(t *testing.T) {
 	expected := "Ukraine’s air force says Russia launched 20 drones overnight into 5 March 2024, " +
 		"from the direction of Kursk and Cape Chauda. " +
 		"It says air defences downed 12, and lists 5 as jammed or lost from radar. " +
-		"It reports hits at 2 locations. Regions named: Kharkiv and Odesa. This is one side’s claim."
+		"It reports hits in 2 locations. Regions named: Kharkiv and Odesa. This is one side’s claim, and counts drones only."
 	assert.Equal(t, expected, actual.Summary)
 }
 
@@ -76,10 +83,16 @@ func TestSummaryMarksIncompleteRegionalCounts(t *testing.T) {
 	assert.Contains(t, actual.Summary, "By region, for 6 of them: Kursk 4, Belgorod 2. Also named: Crimea.")
 }
 
+func TestSummaryDistinguishesOblastFromCityOfSameName(t *testing.T) {
+	actual := convertRecords(t, buildRussianRecord(3, buildRegion("RU-MOS", 2), buildRegion("RU-MOW", 1)))
+
+	assert.Contains(t, actual.Summary, "By region: Moscow Oblast 2, Moscow city 1.")
+}
+
 func TestSummarySaysThatTotalIsSumOfBulletins(t *testing.T) {
 	actual := convertRecords(t, buildRussianRecord(2), buildRussianRecord(2))
 
 	expected := "Russia’s defence ministry says air defences downed 4 Ukrainian drones overnight into 5 March 2024. " +
-		"This is one side’s claim, added up from 2 bulletins."
+		"This is one side’s claim, added up from 2 bulletins, and counts drones only."
 	assert.Equal(t, expected, actual.Summary)
 }

@@ -19,6 +19,8 @@ type Fixture struct {
 	Store *postgres.Store
 	// Now is the time at which the next import starts.
 	Now time.Time
+	// BuildID is the build that runs the next import.
+	BuildID string
 
 	tb     testing.TB
 	source importer.Source
@@ -27,19 +29,24 @@ type Fixture struct {
 // NewFixture creates a Fixture whose database is dropped when the test ends.
 func NewFixture(tb testing.TB, source importer.Source, now time.Time) *Fixture {
 	tb.Helper()
-	return &Fixture{Store: postgrestest.NewStore(tb), Now: now, tb: tb, source: source}
+	return &Fixture{Store: postgrestest.NewStore(tb), Now: now, BuildID: "build-1", tb: tb, source: source}
+}
+
+// CreateRunner returns a Runner for the fixture's source, database and clock.
+func (f *Fixture) CreateRunner() *importer.Runner {
+	return &importer.Runner{
+		Store:   f.Store,
+		Sources: []importer.Source{f.source},
+		BuildID: f.BuildID,
+		Now:     func() time.Time { return f.Now },
+		Logger:  slog.New(slog.NewTextHandler(f.tb.Output(), nil)),
+	}
 }
 
 // RunImport imports the last dayCount days and returns the source's result, which may hold an error.
 func (f *Fixture) RunImport(dayCount int) importer.Result {
 	f.tb.Helper()
-	runner := importer.Runner{
-		Store:   f.Store,
-		Sources: []importer.Source{f.source},
-		Now:     func() time.Time { return f.Now },
-		Logger:  slog.New(slog.NewTextHandler(f.tb.Output(), nil)),
-	}
-	results, err := runner.Run(f.tb.Context(), dayCount)
+	results, err := f.CreateRunner().Run(f.tb.Context(), dayCount)
 	require.NoError(f.tb, err)
 	return results[0]
 }
