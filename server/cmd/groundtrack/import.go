@@ -3,17 +3,10 @@ package main
 import (
 	"errors"
 	"fmt"
-	"log/slog"
-	"net/url"
-	"os"
-	"strings"
-	"time"
 
 	"github.com/spf13/cobra"
 
 	"groundtrack/server/internal/importer"
-	"groundtrack/server/internal/importer/eodi"
-	"groundtrack/server/internal/importer/wikipedia"
 	"groundtrack/server/internal/postgres"
 )
 
@@ -60,40 +53,8 @@ func runImport(command *cobra.Command, store importer.Store, dayCount int) error
 			sourceErrors = append(sourceErrors, fmt.Errorf("import %s: %w", result.Origin, result.Err))
 		}
 	}
+	if len(sourceErrors) > 0 && command.Context().Err() != nil {
+		return errors.New("import interrupted; the next import resumes it")
+	}
 	return errors.Join(sourceErrors...)
-}
-
-// newImportRunner creates a Runner with the sources whose URL is set in the environment.
-func newImportRunner(store importer.Store, logger *slog.Logger) (*importer.Runner, error) {
-	wikipediaURL, wikipediaErr := readURLVariable("WIKIPEDIA_API_URL")
-	eodiURL, eodiErr := readURLVariable("EODI_URL")
-	if err := errors.Join(wikipediaErr, eodiErr); err != nil {
-		return nil, err
-	}
-	contact := strings.TrimSpace(os.Getenv("IMPORT_CONTACT"))
-
-	var sources []importer.Source
-	if wikipediaURL != "" {
-		sources = append(sources, wikipedia.NewSource(wikipediaURL, contact))
-	}
-	if eodiURL != "" {
-		sources = append(sources, eodi.NewSource(eodiURL, contact))
-	}
-	if len(sources) == 0 {
-		return nil, errors.New("no import source is configured: set WIKIPEDIA_API_URL, EODI_URL or both")
-	}
-	return &importer.Runner{Store: store, Sources: sources, Now: time.Now, Logger: logger}, nil
-}
-
-// readURLVariable returns the HTTP(S) URL in the environment variable name, or "" if it is unset.
-func readURLVariable(name string) (string, error) {
-	value := strings.TrimSpace(os.Getenv(name))
-	if value == "" {
-		return "", nil
-	}
-	parsed, err := url.Parse(value)
-	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
-		return "", fmt.Errorf("%s must be an http:// or https:// URL, got %q", name, value)
-	}
-	return value, nil
 }

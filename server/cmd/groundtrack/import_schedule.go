@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+	"strings"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -16,13 +17,17 @@ import (
 // startImportSchedule imports on the cron expression in IMPORT_SCHEDULE, evaluated in UTC. It does nothing if the
 // variable is unset. stop cancels a running import and waits until it has returned.
 func startImportSchedule(ctx context.Context, store importer.Store, logger *slog.Logger) (stop func(), err error) {
-	expression := os.Getenv("IMPORT_SCHEDULE")
+	expression := strings.TrimSpace(os.Getenv("IMPORT_SCHEDULE"))
 	if expression == "" {
 		return func() {}, nil
 	}
 	schedule, err := cron.ParseStandard(expression)
 	if err != nil {
 		return nil, fmt.Errorf(`IMPORT_SCHEDULE must be a cron expression such as "*/10 * * * *", got %q: %w`, expression, err)
+	}
+	firstRunAt := schedule.Next(time.Now().UTC())
+	if firstRunAt.IsZero() {
+		return nil, fmt.Errorf("IMPORT_SCHEDULE must match a date that exists, got %q", expression)
 	}
 	runner, err := newImportRunner(store, logger)
 	if err != nil {
@@ -33,6 +38,7 @@ func startImportSchedule(ctx context.Context, store importer.Store, logger *slog
 	scheduler := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	scheduler.Schedule(schedule, cron.FuncJob(func() { runScheduledImport(ctx, runner) }))
 	scheduler.Start()
+	logger.InfoContext(ctx, "imports scheduled", "schedule", expression, "firstRunAt", firstRunAt)
 	return func() {
 		cancel()
 		<-scheduler.Stop().Done()

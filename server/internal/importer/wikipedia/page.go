@@ -16,9 +16,9 @@ type dayPage struct {
 // pageCheckpoint is what earlier imports saw on a page. It is the zero value until the page is first read.
 type pageCheckpoint struct {
 	// RevisionID is 0 if the page was missing or unreadable.
-	RevisionID   int64          `json:"revisionId"`
-	RulesVersion int            `json:"rulesVersion"`
-	Items        []*trackedItem `json:"items,omitempty"`
+	RevisionID int64          `json:"revisionId"`
+	BuildID    string         `json:"buildId"`
+	Items      []*trackedItem `json:"items,omitempty"`
 }
 
 // loadPages returns the pages in job's range with their checkpoints, newest first.
@@ -51,9 +51,9 @@ func listTitles(pages []*dayPage) []string {
 }
 
 // isDue reports whether the page must be read even if its revision is unchanged.
-func (p *dayPage) isDue(now time.Time) bool {
-	hasDueEdit := slices.ContainsFunc(p.checkpoint.Items, func(item *trackedItem) bool { return item.hasDueEdit(now) })
-	return hasDueEdit || p.checkpoint.RulesVersion < rulesVersion
+func (p *dayPage) isDue(job *importer.Job) bool {
+	hasDueEdit := slices.ContainsFunc(p.checkpoint.Items, func(item *trackedItem) bool { return item.hasDueEdit(job.Now) })
+	return hasDueEdit || p.checkpoint.BuildID != job.BuildID
 }
 
 // applyRevision updates the page's checkpoint with the candidates found in current, and adds to batch the events

@@ -30,7 +30,7 @@ func (s *Source) selectPages(ctx context.Context, job *importer.Job) ([]*dayPage
 
 	var selected, remaining []*dayPage
 	for _, page := range pages {
-		if page.isDue(job.Now) {
+		if page.isDue(job) {
 			selected = append(selected, page)
 		} else {
 			remaining = append(remaining, page)

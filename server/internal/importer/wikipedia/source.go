@@ -12,10 +12,6 @@ import (
 	"groundtrack/server/internal/importer/wikipedia/wikitext"
 )
 
-// rulesVersion must be incremented with every change, here or in packages wikitext and extract, that gives
-// different events for the same page. The next import then reads all pages again.
-const rulesVersion = 1
-
 // Wikimedia's rate limits depend on whether the User-Agent holds a contact.
 const (
 	identifiedRequestsPerMinute = 200
@@ -32,7 +28,8 @@ const (
 
 // Source imports day pages through the Action API.
 type Source struct {
-	api apiClient
+	api         apiClient
+	isAnonymous bool
 }
 
 // NewSource creates a Source for the api.php at apiURL. contact identifies the operator and may be empty.
@@ -41,7 +38,7 @@ func NewSource(apiURL, contact string) *Source {
 	if contact == "" {
 		policy.RequestsPerMinute = anonymousRequestsPerMinute
 	}
-	return &Source{api: apiClient{endpointURL: apiURL, client: publisher.NewClient(policy)}}
+	return &Source{api: apiClient{endpointURL: apiURL, client: publisher.NewClient(policy)}, isAnonymous: contact == ""}
 }
 
 // Origin implements importer.Source.
@@ -55,6 +52,10 @@ func (s *Source) Import(ctx context.Context, job *importer.Job) error {
 	pages, cursor, err := s.selectPages(ctx, job)
 	if err != nil {
 		return err
+	}
+	if s.isAnonymous && len(pages) > maxTitleCount {
+		job.Logger.Warn("this import takes minutes at Wikimedia's anonymous rate limit; set IMPORT_CONTACT to raise it",
+			"pageCount", len(pages))
 	}
 	cache := newGeotagCache(s.api, job)
 	doneCount := 0
@@ -87,7 +88,7 @@ func (s *Source) importPages(ctx context.Context, job *importer.Job, pages []*da
 			// The page keeps its events, and is read again when its revision ID is next compared.
 			page.checkpoint.RevisionID = 0
 		}
-		page.checkpoint.RulesVersion = rulesVersion
+		page.checkpoint.BuildID = job.BuildID
 		batch.Checkpoints[page.formatCheckpointKey()] = page.checkpoint
 	}
 	return job.CommitBatch(ctx, batch)

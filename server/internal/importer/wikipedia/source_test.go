@@ -2,9 +2,7 @@ package wikipedia
 
 import (
 	"context"
-	"encoding/json"
 	"io"
-	"log/slog"
 	"net/http"
 	"net/url"
 	"slices"
@@ -33,13 +31,8 @@ func (f *sourceFixture) importFirstBatch(t *testing.T) {
 	t.Helper()
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
-	runner := importer.Runner{
-		Store:      f.Store,
-		Sources:    []importer.Source{f.source},
-		Now:        func() time.Time { return f.Now },
-		Logger:     slog.New(slog.DiscardHandler),
-		OnProgress: func(event.Origin, int, int) { cancel() },
-	}
+	runner := f.CreateRunner()
+	runner.OnProgress = func(event.Origin, int, int) { cancel() }
 	results, err := runner.Run(ctx, importer.AllDays)
 	require.NoError(t, err)
 	require.ErrorIs(t, results[0].Err, context.Canceled)
@@ -122,19 +115,31 @@ func TestEditsOfOldestPageAreNoticedInEveryRound(t *testing.T) {
 	}
 }
 
-func TestPageWithOlderRulesVersionIsExtractedAgain(t *testing.T) {
+func TestNewBuildReadsEveryPageAgain(t *testing.T) {
 	t.Parallel()
-	fixture := createSourceFixture(t)
-	fixture.wiki.saveItems(event.ArchiveStart, event.ArchiveStart, kharkivItem)
-	encoded, err := json.Marshal(pageCheckpoint{RevisionID: 1, RulesVersion: rulesVersion - 1})
-	require.NoError(t, err)
-	state := map[string]json.RawMessage{"page/2024-01-01": encoded}
-	_, err = fixture.Store.ApplyImport(t.Context(), event.ImportBatch{Origin: event.OriginWikipedia, State: state})
-	require.NoError(t, err)
+	fixture := createArchiveFixture(t)
+	fixture.ImportAll()
+	fixture.BuildID = "build-2"
 
 	actual := fixture.ImportAll()
 
-	assert.Equal(t, 1, actual.Added)
+	assert.Equal(t, event.ImportCounts{Unchanged: 300}, actual.ImportCounts)
+}
+
+func TestNewBuildReplacesOutputOfEarlierRules(t *testing.T) {
+	t.Parallel()
+	fixture := createSourceFixture(t)
+	fixture.publishPage(kharkivItem)
+	expected := fixture.LoadOnlyEvent()
+	outdated := expected
+	outdated.Title = "Title from earlier rules"
+	_, err := fixture.Store.ApplyImport(t.Context(), event.ImportBatch{Origin: event.OriginWikipedia, Events: []event.Event{outdated}})
+	require.NoError(t, err)
+	fixture.BuildID = "build-2"
+
+	fixture.ImportAll()
+
+	assert.Equal(t, expected, fixture.LoadOnlyEvent())
 }
 
 func TestUnreadablePageRemovesNothing(t *testing.T) {
