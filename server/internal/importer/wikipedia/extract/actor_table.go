@@ -68,6 +68,9 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{newGroup("Arakan Army", nil), `arakan army`},
 	{newGroup("Kachin Independence Army", nil), `kachin independence army`},
 	{newGroup("KNLA", nil), `karen national liberation army; knla`},
+	{newGroup("Karen National Union", nil), `karen national union`},
+	{newGroup("People's Defence Force", nil), `people 's defence|defense force(s)`},
+	{newGroup("Three Brotherhood Alliance", nil), `three? brotherhood alliance`},
 	{newGroup("TNLA", nil), `ta'ang national liberation army; tnla`},
 	{newGroup("MNDAA", nil), `myanmar national democratic alliance army; mndaa`},
 
@@ -86,5 +89,7 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{newGroup("Congolese army", nil), `fardc; congolese armed? forces|army|military; armed? forces|army of the democratic republic of the congo`},
 
 	// Names that contain an actor's name but refer to something else.
-	{nil, `syrian observatory; united kingdom|uk maritime trade; uk maritime; times of israel; south sudan(ese); iran international`},
+	{nil, `
+		israeli|russian|ukrainian|syrian|jordanian far|extremist(s)|man|woman|civilian(s)|citizen(s)|national(s)|driver|activist(s)
+		syrian observatory; united kingdom|uk maritime trade; uk maritime; times of israel; south sudan(ese); iran international`},
 })

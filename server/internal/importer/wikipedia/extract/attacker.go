@@ -8,28 +8,27 @@ var (
 	// prepositions end the head of a subject, so that "A strike on Israeli troops" has no actor.
 	prepositions = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying`)
 	// ownForces refer back to the speaker.
-	ownForces = newPhraseSet(`it|they|its|their|to have; the military|army|navy; the air force; the country 's`)
+	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; the country 's`)
 
 	attacksAfterActor = newPhraseSet(`
 		's? ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + attackNouns + `|` + projectileNouns +
 		`|artillery|fire|gunfire|bomb(s)|shell(s)|mortar|operation(s)|shooting(s)`)
 	attackVerbsAfterActor = newPhraseSet(`
-		defense|defence|armed|air|special|security? force(s)|troops|soldiers|military|army|militants|fighters|rebels|gunmen|insurgents|jets|warplanes|tanks? ` +
+		defense|defence|armed|air|special|security? force(s)? troops|soldiers|military|army|militants|fighters|rebels|gunmen|insurgents|jets|warplanes|tanks? ` +
 		`launch(es/ed)|open(s/ed)|fire(s/d)|attack(s/ed)|shell(s/ed)|strike(s)|struck|bomb(s/ed)|raid(s/ed)|storm(s/ed)|ambush(es/ed)|shoot(s)`)
 	agentPrefixes = newPhraseSet(`by|from the|an|a? paramilitary|rebel|islamist|jihadist|militant? group?; by the? … backed|affiliated|linked|aligned`)
 	nonAgentVerbs = newPhraseSet(`used|operated|controlled|owned|held|backed|run|occupied|besieged|led|intercepted|downed|down|repelled|supported|reported|supplied|imposed`)
+	// locatives make an actor's name a location: "a rocket from Lebanon strikes".
+	locatives = newPhraseSet(`from|in|on|at|against|over|across|near|into|towards|toward northern|southern|eastern|western|central?`)
 
-	responsibilityClaims = newPhraseSet(`claim(s/ed/ing)|take(s)|took responsibility|credit; claim(s/ed) the attack(s)`)
-	passiveClaims        = newPhraseSet(`claimed by`)
-	doubtMarkers         = newPhraseSet(`suspected|alleged|apparent|possible|presumed|likely|purported|allegedly|presumably; believed to be`)
-	disputeMarkers       = newPhraseSet(`
+	doubtMarkers   = newPhraseSet(`suspected|alleged|apparent|possible|presumed|likely|purported|allegedly|presumably; believed to be`)
+	disputeMarkers = newPhraseSet(`
 		blame(s)|accuse(s) each other; trade blame; deny|denies|denied any|its|their? responsibility|involvement|carrying|conducting|launching|being|attacking|firing
 		deny|denies|denied the attack(s)|strike(s)|accusation(s)|allegation(s)`)
-	sourceMarkers = newPhraseSet(`according to`)
 )
 
 // modifierTerms can stand between an actor and its attack: "Russian overnight ballistic missile strike".
-const modifierTerms = `#|and|air|force(s)|military|army|navy|naval|defense|defence|armed|aerial|ground|overnight|retaliatory|targeted|` +
+const modifierTerms = `#|^|and|air|force(s)|military|army|navy|naval|defense|defence|armed|aerial|ground|overnight|retaliatory|targeted|` +
 	`double|tap|ballistic|cruise|hypersonic|guided|glide|cluster|anti|ship|tank|long|range|kamikaze|suicide|car|fpv|sea|shahed|geran|` +
 	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|` +
 	`militant|rebel|drone|missile|rocket|artillery?`
@@ -53,37 +52,6 @@ func findHeadActor(nounPhrase passage) *actor {
 	}
 	return nil
 }
-
-// findSpeaker returns the party on whose word the action is reported.
-func (r *report) findSpeaker(fullLead passage) *actor {
-	if r.predicate.subjectStart > 0 {
-		return findHeadActor(r.lead[:r.predicate.subjectStart])
-	}
-	if claimVerbs.startsAt(r.lead, r.predicate.start) {
-		return findHeadActor(r.getSubject())
-	}
-	if marker, ok := sourceMarkers.findFirst(fullLead); ok {
-		return findHeadActor(commas.cutBefore(fullLead[marker.end:]))
-	}
-	return r.findClaimant()
-}
-
-var claimVerbs = newPhraseSet(`claim(s); announce(s); confirm(s)`)
-
-// findClaimant returns the actor that claims responsibility.
-func (r *report) findClaimant() *actor {
-	for _, sentence := range r.sentences {
-		if claim, ok := passiveClaims.findFirst(sentence); ok {
-			return findHeadActor(sentence[claim.end:])
-		}
-		if claim, ok := responsibilityClaims.findFirst(sentence); ok && !negations.occursIn(sentence[:claim.start]) {
-			return findHeadActor(sentence[:claim.start])
-		}
-	}
-	return nil
-}
-
-var negations = newPhraseSet(`no|not|neither|without|nobody`)
 
 // findAgent returns the actor that performs the predicate, which is the defender in an interception.
 func (r *report) findAgent() *actor {
@@ -126,30 +94,34 @@ func (r *report) findAttacker() *actor {
 
 // isNamedAsAttacker accepts "a Russian drone strike", "when Russian forces shell" and "by Russia".
 func isNamedAsAttacker(clause passage, named match[*actor]) bool {
-	if attack, ok := attacksAfterActor.matchAt(clause, named.end); ok && !installations.startsAt(clause, attack.end) {
+	isLocation := locatives.endsAt(clause, named.start) && knownNames.startsAt(clause, named.start)
+	if attack, ok := attacksAfterActor.matchAt(clause, named.end); ok && !installations.startsAt(clause, attack.end) && (!isLocation || attack.end > named.end+1) {
 		return true
 	}
 	if prefix, ok := agentPrefixes.matchBefore(clause, named.start); ok {
 		if clause[prefix.start].word == "from" {
-			return weapons.endsAt(clause, prefix.start) && (!named.value.isState || named.value.territory != nil)
+			return originPrefixes.endsAt(clause, prefix.start+1) && (!named.value.isState || named.value.territory != nil)
 		}
 		return !nonAgentVerbs.endsAt(clause, prefix.start)
 	}
-	return attackVerbsAfterActor.startsAt(clause, named.end)
+	return !isLocation && attackVerbsAfterActor.startsAt(clause, named.end)
 }
 
 var (
 	clashOpeners    = newPhraseSet(`between`)
-	clashSeparators = newPhraseSet(`and; with; against`)
+	clashSeparators = newPhraseSet(`and`)
+	opponentMarkers = newPhraseSet(`clash(es/ed)|fight(s)|battle(s)|fire|gunfire with|against`)
 )
 
-// findClashParties returns the two sides of "clashes between A and B" or "A clashes with B". Either can be nil.
+// findClashParties returns the sides of "between A and B", "A clashes with B" or "A and B clash". Either can be nil.
 func (r *report) findClashParties() (first, second *actor) {
-	sides := r.getClause()
-	if opener, ok := clashOpeners.findFirst(sides); ok {
-		sides = sides[opener.end:]
+	clause, sides := r.getClause(), r.getSubject()
+	if opener, ok := clashOpeners.findFirst(clause); ok {
+		sides = clause[opener.end:]
 	} else if r.predicate.value != actionClash {
 		return nil, nil
+	} else if marker, ok := opponentMarkers.findFirst(clause); ok {
+		return findHeadActor(sides), findHeadActor(clause[marker.end:])
 	}
 	separator, ok := clashSeparators.findFirst(sides)
 	if !ok {

@@ -1,22 +1,28 @@
 package extract
 
+import "slices"
+
 var (
 	casualtyVerbs = newPhraseSet(`
 		kill(s/ed/ing); injure(s/d); injuring; wound(s/ed/ing); dead; die(s/d); death(s); casualties; injuries; fatalities; hospitalized
-		massacre(s/d) at|nearly|over|more|around|#; massacred; execute(s/d); executing; behead(s/ed/ing); assassinate(s/d); missing`)
+		massacre(s/d) at|nearly|over|more|around|#; massacred; execute(s/d); executing; behead(s/ed/ing); assassinate(s/d)
+		assassinating; eliminate(s/d); fatally shot; missing`)
 	// trailingVerbs end their clause, so that the victims are named before them.
 	trailingVerbs = newPhraseSet(`dead; die(s/d); death(s); casualties; injuries; fatalities; missing`)
 	// clauseOpeners precede the victims of a passive verb.
-	clauseOpeners = newPhraseSet(`that; say(s); said; reports; claim(s); confirm(s); announce(s); , with|and|but|while; with; however ,; when; while; :`)
+	clauseOpeners = newPhraseSet(`that; say(s); said; reports; claim(s); confirm(s); announce(s); , with|but|while; however ,; when; while; :`)
 	resultVerbs   = newPhraseSet(`leave(s); leaving; left; cause(s/d); causing; result(s/ed/ing) in`)
 	// victimEndings follow the victims of an active verb.
 	victimEndings = newPhraseSet(`
 		in|on|near|across|during|after|when|as|by|from|inside|outside|while|throughout|amid; with a|an|the; but
 		at the|a|an; ,? and? also? damage(s/d)|damaging|destroy(s/ed/ing)|cause(s/d)|causing|setting|sparking|capture(s/d)|capturing|seize|seizing
-		,? and? disrupt(s/ed/ing)|burn(s/ing)|displace(s)|displacing|forcing|hitting|striking|triggering|cutting|knocking; , and the|a|an`)
+		,? and? forces|disrupt(s/ed/ing)|burn(s/ing)|displace(s)|displacing|forcing|hitting|striking|triggering|cutting|knocking; , and the|a|an`)
 	victimDetails  = newPhraseSet(`,? including|mostly|among|most|many|some|all`)
 	reportedSuffix = newPhraseSet(`is|are|were|have been? immediately? reported`)
 	furtherCounts  = newPhraseSet(`and|including at? least? another? #`)
+	// danglingEndings are left over when the background that completed them is removed.
+	danglingEndings = newPhraseSet(`,|and; ,? including #; ,? all|most|many|some|# of`)
+	persons         = newPhraseSet(`#|people|person|others|crew|sailor(s)|civilians|soldiers|several`)
 )
 
 // findCasualties returns the clause that states the casualties of this action, verbatim, or nil.
@@ -31,7 +37,10 @@ func (r *report) findCasualties() *string {
 
 // findCasualtyClause spans from the first casualty verb to the last, with the victims of both.
 func findCasualtyClause(sentence passage) passage {
-	found := casualtyVerbs.findAll(sentence)
+	found := slices.DeleteFunc(casualtyVerbs.findAll(sentence), func(verb match[struct{}]) bool {
+		isAdjective := determiners.endsAt(sentence, verb.start) && !trailingVerbs.startsAt(sentence, verb.start)
+		return isAdjective || sentence[verb.start].word == "missing" && !persons.occursIn(sentence[:verb.start])
+	})
 	if len(found) == 0 {
 		return nil
 	}
@@ -40,11 +49,18 @@ func findCasualtyClause(sentence passage) passage {
 	if followsVictims(sentence, first) {
 		start = findVictimsStart(sentence[:first.start])
 	}
-	end := last.end + measureClauseTail(sentence[last.end:], followsVictims(sentence, last))
-	for end > last.end && (sentence[end-1].word == "," || sentence[end-1].word == "and") {
-		end--
+	tail := sentence[last.end:]
+	if !isInBreakdown(sentence, last.start) || last == first {
+		tail = tail[:measureClauseTail(tail, followsVictims(sentence, last))]
 	}
-	return sentence[start:end]
+	return sentence[start : last.end+len(trimDanglingEnding(tail))]
+}
+
+func trimDanglingEnding(tokens passage) passage {
+	if ending, ok := danglingEndings.matchBefore(tokens, len(tokens)); ok {
+		return trimDanglingEnding(tokens[:ending.start])
+	}
+	return tokens
 }
 
 func followsVictims(sentence passage, verb match[struct{}]) bool {
@@ -75,5 +91,10 @@ func measureClauseTail(rest passage, isPassive bool) int {
 	if isPassive && !victimDetails.startsAt(rest, 0) && rest.at(0).word != "of" {
 		return 0
 	}
-	return len(victimEndings.cutBefore(rest))
+	length := len(victimEndings.cutBefore(rest))
+	// "including two" needs its location to be understood.
+	if casualtyBreakdowns.endsAt(rest, length) {
+		return length + len(commas.cutBefore(rest[length:]))
+	}
+	return length
 }

@@ -38,7 +38,7 @@ func ListLocationTitles(item wikitext.Item) []string {
 		return nil
 	}
 	var titles []string
-	for _, candidate := range parsed.listCandidates() {
+	for _, candidate := range parsed.candidates {
 		if candidate.scale < scaleCountry && !slices.Contains(titles, candidate.title) {
 			titles = append(titles, candidate.title)
 		}

@@ -19,7 +19,7 @@ var frontTopics = newPhraseTable([]phraseRow[event.FrontID]{
 	{event.FrontSudan, `sudan(ese); darfur; kordofan`},
 	{event.FrontMyanmar, `myanmar; rakhine; rohingya`},
 	{event.FrontSahel, `sahel; mali; burkina faso; niger; nigerien`},
-	{event.FrontEastCongo, `kivu; ituri; m23; allied democratic forces`},
+	{event.FrontEastCongo, `kivu; ituri; m23; allied democratic forces; congo rwanda conflict`},
 })
 
 // frontKeywords assign an item whose topics name no front, such as an Israeli strike listed under the Syrian civil war.
@@ -43,8 +43,8 @@ var (
 		event.FrontIsraelIran: newPhraseSet(`
 			jaish|jaysh ul|al adl; baluchestan insurgency; islamic state; isis; isil; antisemitism|antisemitic; synagogue in
 			somali pirates; piracy; terrorism in the? united|australia|germany|france|europe`),
-		event.FrontRedSea:    newPhraseSet(`southern transitional council; stc; al qaeda; southern yemen|hadhramaut offensive; pirates`),
-		event.FrontSudan:     newPhraseSet(`abyei`),
+		event.FrontRedSea:    newPhraseSet(`southern transitional council; stc; al qaeda; islamic state; southern yemen|hadhramaut offensive; pirates`),
+		event.FrontSudan:     newPhraseSet(`abyei; in|,|of south sudan`),
 		event.FrontSahel:     newPhraseSet(`nigeria; benin; togo`),
 		event.FrontEastCongo: newPhraseSet(`mobondo`),
 	}
@@ -56,10 +56,7 @@ func findFront(topics []string, lead passage) event.FrontID {
 	if houthiNames.occursIn(lead) {
 		return event.FrontRedSea
 	}
-	var topicTokens passage
-	for _, topic := range slices.Backward(topics) {
-		topicTokens = append(topicTokens, tokenize(topic+";")...)
-	}
+	topicTokens := tokenizeTopics(topics)
 	front := findFirstFront(frontTopics, topicTokens)
 	if front == "" {
 		front = findFirstFront(frontKeywords, lead)
@@ -68,6 +65,15 @@ func findFront(topics []string, lead passage) event.FrontID {
 		return ""
 	}
 	return front
+}
+
+// tokenizeTopics returns the tokens of all topics, innermost first.
+func tokenizeTopics(topics []string) passage {
+	var tokens passage
+	for _, topic := range slices.Backward(topics) {
+		tokens = append(tokens, tokenize(topic+";")...)
+	}
+	return tokens
 }
 
 func findFirstFront(table phraseTable[event.FrontID], tokens passage) event.FrontID {

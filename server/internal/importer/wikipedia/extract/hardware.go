@@ -14,7 +14,7 @@ var hardwareModels = newPhraseTable([]phraseRow[event.HardwareType]{
 })
 
 var (
-	shipPrefixes = newPhraseSet(`uss|usns|hms|hmas|hdms|ins|iris|mv|mt`)
+	shipPrefixes = newPhraseSet(`uss|usns|hms|hmas|hdms|ins|iris|mv|mt; m t|v`)
 	// shipTypes can precede a ship's name: "the bulk carrier Tutor".
 	shipTypes = newPhraseSet(shipNouns + `|carrier`)
 )
@@ -23,7 +23,10 @@ var (
 // that was hit or that intercepted stands at that position. Hardware without a position is omitted.
 func (r *locatedReport) listHardware(built event.Event) []event.Hardware {
 	hardware := []event.Hardware{}
-	for _, sentence := range r.sentences {
+	for index, sentence := range r.sentences {
+		if index > 0 && locationPhrases.occursIn(sentence) {
+			continue // Its hardware belongs to the location that it names.
+		}
 		for _, named := range listNamedHardware(sentence) {
 			label := sentence[named.start:named.end].quote(r.item.Text)
 			owner := findOwner(sentence, named)
@@ -81,7 +84,7 @@ func (r *locatedReport) isAttackersHardware(sentence passage, named match[event.
 		return owner == r.attacker
 	}
 	following := prepositions.cutBefore(sentence.slice(named.end, named.end+3))
-	isMeans := len(listWeapons(following)) > 0 && !auxiliaries.occursIn(following) || meansMarkers.occursIn(sentence.slice(named.start-5, named.start))
+	isMeans := weapons.occursIn(following) && !installations.occursIn(following) && !auxiliaries.occursIn(following) || meansMarkers.occursIn(sentence.slice(named.start-5, named.start))
 	return isMeans && r.outcome != outcomeIntercepted
 }
 

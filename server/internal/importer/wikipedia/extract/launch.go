@@ -52,10 +52,18 @@ func (r *locatedReport) buildLaunch(destination *event.Position) *event.Position
 	launch := slices.MinFunc(origin.areas, func(a, b launchArea) int {
 		return cmp.Compare(measureDistanceKm(a.buildPosition(), *destination), measureDistanceKm(b.buildPosition(), *destination))
 	}).buildPosition()
-	if distanceKm := measureDistanceKm(launch, *destination); distanceKm < minFlightKm || r.weapon.maxRangeKm > 0 && distanceKm > r.weapon.maxRangeKm {
+	if distanceKm := measureDistanceKm(launch, *destination); !r.isPlausibleRange(distanceKm) {
 		return nil
 	}
 	return &launch
+}
+
+func (r *locatedReport) isPlausibleRange(distanceKm float64) bool {
+	maxRangeKm := r.weapon.maxRangeKm
+	if r.weapon.kind == event.KindDrone && r.target.class == targetLocal {
+		maxRangeKm = cmp.Or(maxRangeKm, tacticalDroneRangeKm)
+	}
+	return distanceKm >= minFlightKm && (maxRangeKm == 0 || distanceKm <= maxRangeKm)
 }
 
 func (a launchArea) buildPosition() event.Position {
@@ -86,7 +94,7 @@ func (r *locatedReport) isInside(origin *territory) bool {
 	if r.site.scale == scaleSea || r.site.relation == relationOff {
 		return false
 	}
-	return slices.ContainsFunc(r.listCandidates(), func(found mention) bool {
+	return slices.ContainsFunc(r.candidates, func(found mention) bool {
 		return found.start >= r.site.start && found.relation != relationNear && origin.names.occursIn(tokenize(found.title))
 	})
 }

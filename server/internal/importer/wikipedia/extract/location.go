@@ -11,7 +11,7 @@ import (
 // location is a mention that is confirmed to be a location.
 type location struct {
 	mention
-	// geotag is nil for a large country.
+	// geotag is nil for a large country and for a name without coordinates.
 	geotag *Geotag
 }
 
@@ -20,6 +20,7 @@ var maxContainedKm = map[scale]float64{scaleDistrict: 200, scaleRegion: 600, sca
 
 var (
 	containmentMarkers = newPhraseSet(`, the?; ,? in the?`)
+	locationPhrases    = newPhraseSet(`in|near|at|on|over|across|off … ^`)
 	conjunctions       = newPhraseSet(`and; as well as; while`)
 )
 
@@ -34,10 +35,12 @@ func (r *report) listCandidates() []mention {
 	return candidates
 }
 
+var ownCountry = newPhraseSet(`on|at|against|in|targeting the country; the country is|was|has`)
+
 // findDefenderCountry locates "Kuwait intercepts three drones" over Kuwait.
 func (r *report) findDefenderCountry() (mention, bool) {
 	defender := cmp.Or(r.findAgent(), r.speaker)
-	if r.predicate.value != actionIntercept || defender == nil {
+	if r.predicate.value != actionIntercept && !ownCountry.occursIn(r.getClause()) || defender == nil || defender == r.attacker {
 		return mention{}, false
 	}
 	known, ok := knownNames.findFirst(tokenize(defender.name))
@@ -51,7 +54,7 @@ func (r *report) findDefenderCountry() (mention, bool) {
 // resolveLocations keeps the candidates that are countries or have coordinates inside the front's area.
 func (r *report) resolveLocations(geotags map[string]Geotag) []location {
 	var locations []location
-	for _, candidate := range r.listCandidates() {
+	for _, candidate := range r.candidates {
 		geotag, hasGeotag := geotags[candidate.title]
 		if hasGeotag && (!candidate.isScaleKnown || geotag.Type == "event") {
 			candidate.scale = classifyGeotag(geotag)
@@ -100,28 +103,6 @@ func selectLocation(locations []location) *location {
 // getRank treats a facility and a town as equally specific, so that the one named first wins.
 func (l location) getRank() scale {
 	return max(l.scale, scaleTown)
-}
-
-// listOtherSites returns the locations that are listed alongside site, as opposed to those that contain it.
-func (r *report) listOtherSites(site *location, locations []location) []location {
-	var others []location
-	isList := false
-	for _, other := range locations {
-		if site == nil || other.start <= site.start || other.getRank() != site.getRank() || other.name == site.name {
-			continue
-		}
-		isJoined := conjunctions.occursIn(r.lead[site.end:other.start])
-		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {
-			continue
-		}
-		if isJoined || other.relation == site.relation {
-			others, isList = append(others, other), isJoined
-		}
-	}
-	if !isList {
-		return nil
-	}
-	return others
 }
 
 func (l location) isExact() bool {

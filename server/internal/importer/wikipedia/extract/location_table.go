@@ -22,16 +22,16 @@ var titleScales = newPhraseTable([]phraseRow[scale]{
 		ministry|minister|department|council|government|parliament|assembly|agency|organization|organisation|authority|court|service|staff
 		force(s)|navy|army|corps|command|movement|company|corporation|group|broadcasting|office|wildberries|hajj|submarine|highway|route
 		attack(s)|strike(s)|airstrike(s)|massacre|battle|siege|killing|assassination|bombing(s)|explosion(s)|disaster|coup|war|offensive|crisis
-		campaign|lynching|occupation|invasion|incident|shooting|border; central bank; middle east; west africa; siberia; european russia`},
+		campaign|lynching|occupation|invasion|incident|shooting|border; embassy of; central bank; middle east; west africa; siberia; european russia`},
 	{scaleFacility, `
 		airport|airbase|airfield|base|raf|hospital|plant|station|refinery|terminal|facility|complex|crossing|bridge|causeway|dam|pier|field
-		university|prison|embassy|palace|tower|mosque|church|cathedral|hotel|museum|stadium|center|centre|castle|junction|academy|confinement
+		university|prison|palace|tower|mosque|church|cathedral|hotel|museum|stadium|center|centre|castle|junction|academy|confinement
 		port of; border crossing`},
+	{scaleTown, `refugee camp`},
 	{scaleSea, `sea|gulf|strait|ocean|bay; bab el|al mandeb|mandab`},
 	{scaleRegion, `
 		oblast|krai|governorate|province|state|region|republic|voivodeship|okrug|emirate|peninsula|valley|heights|mountains|river|lake
-		darfur|kordofan|kivu|crimea|galilee|negev|kurdistan|donbas|danube|dnieper|asir|gilan|sinai; west bank; gaza strip
-		northern|southern|eastern|western|central ukraine|israel|lebanon|iran|syria|russia|yemen`},
+		darfur|kordofan|kivu|crimea|galilee|negev|kurdistan|donbas|danube|dnieper|asir|gilan|sinai; west bank; gaza strip`},
 	{scaleDistrict, `district|raion|territory|county|township|island(s)|corridor|cercle|chiefdom|area|zone|farms|mount`},
 })
 
@@ -44,6 +44,7 @@ var geotagScales = map[string]scale{
 // knownName is a location that is recognised without a link: editors link a name only once on a page,
 // and a country's link is as often an attacker or a flag as a location. Coordinates still come from the article.
 type knownName struct {
+	// name is empty when the item's own words serve.
 	name  string
 	scale scale
 	// title is the article that gives the coordinates, when it differs from name.
@@ -51,7 +52,7 @@ type knownName struct {
 }
 
 var knownNames = newPhraseTable([]phraseRow[knownName]{
-	{knownName{"southern Lebanon", scaleRegion, "Nabatieh Governorate"}, `south(ern) lebanon`},
+	{knownName{"southern Lebanon", scaleRegion, "Nabatieh Governorate"}, `south(ern/western/eastern) lebanon`},
 	{knownName{"eastern Lebanon", scaleRegion, "Beqaa Valley"}, `eastern|northeastern lebanon`},
 	{knownName{"northern Israel", scaleRegion, "Northern District (Israel)"}, `north(ern) israel`},
 	{knownName{"central Israel", scaleRegion, "Central District (Israel)"}, `central israel`},
@@ -61,35 +62,30 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"southern Gaza", scaleRegion, "Khan Yunis"}, `south(ern) gaza strip?`},
 	{knownName{"Gaza Strip", scaleRegion, ""}, `gaza strip?`},
 	{knownName{"West Bank", scaleRegion, ""}, `west bank`},
+	{knownName{"Golan Heights", scaleRegion, ""}, `golan heights`},
+	{knownName{"Beqaa Valley", scaleRegion, ""}, `beqaa|bekaa valley`},
 	{knownName{"Crimea", scaleRegion, ""}, `crimea`},
+	{knownName{"", scaleRegion, ""}, `north|south|east|west|central darfur; north|south|west kordofan; north|south kivu`},
 
 	{knownName{"Gaza City", scaleTown, ""}, `northern|central|southern? gaza city`},
-	{knownName{"Rafah", scaleTown, ""}, `rafah`},
 	{knownName{"Khan Yunis", scaleTown, ""}, `khan yunis|younis`},
-	{knownName{"Jenin", scaleTown, ""}, `jenin`},
-	{knownName{"Beirut", scaleTown, ""}, `beirut`},
-	{knownName{"Damascus", scaleTown, ""}, `damascus`},
-	{knownName{"Tel Aviv", scaleTown, ""}, `tel aviv`},
-	{knownName{"Haifa", scaleTown, ""}, `haifa`},
-	{knownName{"Tehran", scaleTown, ""}, `tehran`},
-	{knownName{"Dubai", scaleTown, ""}, `dubai`},
 	{knownName{"Sanaa", scaleTown, ""}, `sanaa|sana'a`},
-	{knownName{"Taiz", scaleTown, ""}, `taiz`},
-	{knownName{"Kyiv", scaleTown, ""}, `kyiv`},
-	{knownName{"Kharkiv", scaleTown, ""}, `kharkiv`},
-	{knownName{"Moscow", scaleTown, ""}, `moscow`},
 	{knownName{"Saint Petersburg", scaleTown, ""}, `saint|st petersburg`},
-	{knownName{"Khartoum", scaleTown, ""}, `khartoum`},
 	{knownName{"El Fasher", scaleTown, ""}, `el|al fasher|fashir`},
-	{knownName{"Goma", scaleTown, ""}, `goma`},
+	{knownName{"", scaleTown, ""}, `
+		kyiv|kharkiv|odesa|kherson|zaporizhzhia|mykolaiv|sumy|kramatorsk|sevastopol|moscow|belgorod; kryvyi rih
+		rafah|jabalia|jenin|nablus|tulkarm|haifa|eilat|beirut|damascus|baghdad|erbil|tehran|isfahan|dubai|doha|riyadh
+		tel aviv; beit lahia|hanoun; deir al balah; bandar abbas; taiz|hodeidah|khartoum|omdurman|bamako|niamey|goma|bukavu; port sudan`},
+	{knownName{"Zaporizhzhia Nuclear Power Plant", scaleFacility, ""}, `zaporizhzhia nuclear power? plant`},
 
 	{knownName{"Red Sea", scaleSea, ""}, `red sea`},
 	{knownName{"Black Sea", scaleSea, ""}, `black sea`},
 	{knownName{"Gulf of Aden", scaleSea, ""}, `gulf of aden`},
 	{knownName{"Gulf of Oman", scaleSea, ""}, `gulf of oman`},
+	{knownName{"Persian Gulf", scaleSea, ""}, `persian gulf`},
 	{knownName{"Strait of Hormuz", scaleSea, ""}, `strait of hormuz`},
 
-	{knownName{"Lebanon", scaleSmallCountry, ""}, `lebanon`},
+	{knownName{"Lebanon", scaleSmallCountry, ""}, `northern? lebanon`},
 	{knownName{"Israel", scaleSmallCountry, ""}, `israel`},
 	{knownName{"Jordan", scaleSmallCountry, ""}, `jordan`},
 	{knownName{"Kuwait", scaleSmallCountry, ""}, `kuwait`},
@@ -102,5 +98,6 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"", scaleCountry, ""}, `
 		ukraine|russia|belarus|poland|romania|moldova|latvia|bulgaria|hungary|slovakia|kazakhstan|azerbaijan|turkey
 		iran|iraq|syria|yemen|oman|egypt|palestine|somalia; saudi arabia; palestinian territories
-		south? sudan; chad|libya|ethiopia|myanmar|mali|niger|benin|rwanda|uganda|burundi; burkina faso`},
+		south? sudan; chad|libya|ethiopia|myanmar|mali|niger|benin|rwanda|uganda|burundi; burkina faso; indian ocean; mediterranean sea
+		northern|southern|eastern|western|central ukraine|russia|iran|iraq|syria|yemen|sudan|mali|niger|myanmar`},
 })

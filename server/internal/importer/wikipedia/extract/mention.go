@@ -40,6 +40,9 @@ func (r *report) listMentions() []mention {
 		index = found.end
 		if found.scale != scaleNone && !affiliations.startsAt(r.lead, found.end) && !r.isModifier(found) {
 			found.relation = r.findRelation(found)
+			if (found.relation == relationOn || found.relation == relationNear) && r.isContainer(found, mentions) {
+				found.relation = relationIn
+			}
 			mentions = append(mentions, found)
 		}
 	}
@@ -48,13 +51,25 @@ func (r *report) listMentions() []mention {
 }
 
 func (r *report) isModifier(found mention) bool {
-	return found.scale > scaleTown && modifiedNouns.startsAt(r.lead, found.end)
+	ownsShip := r.target.class == targetShip && found.scale > scaleSea && r.lead.at(found.end).word == "'s"
+	return ownsShip || found.scale > scaleTown && modifiedNouns.startsAt(r.lead, found.end)
+}
+
+// isContainer reports whether found only says where a smaller location lies: "Walikale, North Kivu",
+// "the North Darfur town of Tawila". earlier holds the mentions before it.
+func (r *report) isContainer(found mention, earlier []mention) bool {
+	followsName := r.lead.at(found.start-1).word == "," && r.lead.at(found.start-2).isCapitalized
+	followsPeer := len(earlier) > 0 && earlier[len(earlier)-1].end == found.start-1 && earlier[len(earlier)-1].scale >= found.scale
+	return found.scale > scaleTown && (followsName && !followsPeer || settlementPrefixes.startsAt(r.lead, found.end))
 }
 
 // matchMention returns the link or known name that starts at index, whichever is longer.
 func (r *report) matchMention(index int) (mention, bool) {
 	linked, isLinked := r.matchLink(index)
 	known, isKnown := knownNames.matchAt(r.lead, index)
+	if !isKnown && !isLinked {
+		return r.matchRegionName(index)
+	}
 	if !isKnown || isLinked && (linked.end > known.end || known.value.scale == scaleTown && linked.isScaleKnown) {
 		return linked, isLinked
 	}
@@ -64,6 +79,21 @@ func (r *report) matchMention(index int) (mention, bool) {
 		found.scale = scaleNone // The start of a longer name, such as "Gaza Humanitarian Foundation".
 	}
 	return found, true
+}
+
+var uniqueRegionSuffixes = newPhraseSet(`oblast|krai|governorate`)
+
+// matchRegionName accepts a name without a link, such as "Tula Oblast", which can only be one article's title.
+func (r *report) matchRegionName(index int) (mention, bool) {
+	words := takeName(r.lead[index:])
+	if index == 0 || len(words) < 2 || r.lead[index-1].isCapitalized || actors.startsAt(words, 0) || !uniqueRegionSuffixes.endsAt(words, len(words)) {
+		return mention{}, false
+	}
+	if _, isLinked := r.matchLink(index + len(words) - 1); isLinked {
+		return mention{}, false
+	}
+	name := words.quote(r.item.Text)
+	return mention{start: index, end: index + len(words), title: name, name: name, scale: scaleRegion, isScaleKnown: true}, true
 }
 
 func (r *report) matchLink(index int) (mention, bool) {
@@ -78,6 +108,9 @@ func (r *report) matchLink(index int) (mention, bool) {
 		label := r.lead[index:end]
 		found := mention{start: index, end: end, title: link.Title, name: removeQualifier(link.Title)}
 		found.scale, found.isScaleKnown = classifyTitle(found.name)
+		if !found.isScaleKnown && strings.ContainsAny(found.name, "0123456789") {
+			found.name = label.quote(r.item.Text) // The title is a code, such as "IR-40".
+		}
 		if !slices.ContainsFunc(label, func(t token) bool { return t.isCapitalized }) || isActorName(label) {
 			found.scale = scaleNone
 		}
@@ -87,7 +120,7 @@ func (r *report) matchLink(index int) (mention, bool) {
 	return mention{}, false
 }
 
-var demonyms = newPhraseSet(`palestinian(s)|omani|yemeni|sudanese|cypriot|belarusian|crimean|gazan|kurdish|chechen|ethiopian|chadian|azerbaijani|maltese|israelis|ukrainians|russians|syrians`)
+var demonyms = newPhraseSet(`palestinian(s)|bedouin(s)|druze|rohingya|christians|omani|yemeni|sudanese|cypriot|belarusian|crimean|gazan|kurdish|chechen|ethiopian|chadian|azerbaijani|maltese|israelis|ukrainians|russians|syrians`)
 
 func isActorName(label passage) bool {
 	named, ok := actors.matchAt(label, 0)

@@ -14,6 +14,7 @@ const (
 	outcomeStrike outcome = iota
 	outcomeIntercepted
 	outcomeMissed
+	outcomeDebris
 	outcomeAircraftDowned
 	outcomeShipSunk
 	outcomeCaptured
@@ -25,28 +26,30 @@ const (
 type locatedReport struct {
 	*report
 	outcome outcome
-	target  target
 	// impactSite and interceptionSite are nil when the item gives none. site is the first of them that it gives.
 	site, impactSite, interceptionSite *location
 	otherSites                         []location
-	// locality is a settlement that the item names inside site but that has no coordinates.
-	locality string
+	// locality lies inside site but has no coordinates. extent and hostTown contain site. Each can be nil.
+	locality, extent, hostTown *location
 }
 
 var (
 	interceptionWords = newPhraseSet(`intercept(s/ed/ing/ion/ions); shoot(s/ing)|shot down; downed|downing|downs`)
 	hitWords          = newPhraseSet(`
 		hit(s/ting); struck; striking; impact(s/ed/ing); kill(s/ed/ing); injure(s/d); injuring; injuries; wound(s/ed/ing); casualties
-		damage(s/d); damaging; a fire; fires; ablaze; explode(s/d); debris|shrapnel|fragments`)
-	missWords       = newPhraseSet(`miss(es/ed); fall(s/ing)|fell|land(s/ed/ing) short; fall(s/ing)|fell|land(s/ed/ing) in|into the|an? sea|water|open`)
+		damage(s/d); damaging; a large|major|massive? fire; causing … fires; ablaze; explode(s/d); explosion(s); debris|shrapnel|fragments`)
+	missWords       = newPhraseSet(`miss(es/ed); missing its|their|the; fall(s/ing)|fell|land(s/ed/ing) short; fall(s/ing)|fell|land(s/ed/ing) in|into the|an? sea|water|open`)
 	sinkingWords    = newPhraseSet(`sink(s/ing); sunk; sank`)
-	crewedAircraft  = newPhraseSet(`fighter? jet(s); helicopter(s); warplane(s); cargo|transport? plane(s); bomber(s); aircraft; su|mig|tu|il|mi|ka|f #; a 50`)
+	crewedAircraft  = newPhraseSet(`fighter? jet(s); helicopter(s); warplane(s); cargo|transport? plane(s); bomber(s); aircraft; su|mig|tu|il|mi|ka|f|kc|ah|uh|c #; a 50|10`)
+	shootdownWords  = newPhraseSet(`shoot(s/ing)|shot down; downs; downing; is|are|was|were|has|have|had|it|they downed`)
+	crashVerbs      = newPhraseSet(`crash(es/ed)`)
+	debrisWords     = newPhraseSet(`debris|fragments|shrapnel from|of; falling … debris|fragments|shrapnel; missile|drone|rocket debris|fragments`)
+	strikeNouns     = newPhraseSet(`strike(s)`)
 	uncrewedMarkers = newPhraseSet(`drone(s); unmanned; uncrewed; uav(s); missile(s)`)
 )
 
 func (r *report) locate(geotags map[string]Geotag) *locatedReport {
-	located := &locatedReport{report: r, target: r.findTarget()}
-	located.outcome = r.classifyOutcome(located.target)
+	located := &locatedReport{report: r, outcome: r.classifyOutcome()}
 
 	var impacts, interceptions []location
 	for _, found := range r.resolveLocations(geotags) {
@@ -60,11 +63,13 @@ func (r *report) locate(geotags map[string]Geotag) *locatedReport {
 	located.impactSite, located.interceptionSite = selectLocation(impacts), selectLocation(interceptions)
 	located.site = cmp.Or(located.impactSite, located.interceptionSite)
 	located.otherSites = r.listOtherSites(located.impactSite, impacts)
+	located.extent = r.findExtent(located.impactSite, impacts)
+	located.hostTown = r.findHostTown(located.impactSite, impacts)
 	located.locality = r.findLocality(located.site)
 	return located
 }
 
-func (r *report) classifyOutcome(attacked target) outcome {
+func (r *report) classifyOutcome() outcome {
 	switch action := r.predicate.value; {
 	case action == actionCapture:
 		return outcomeCaptured
@@ -74,11 +79,13 @@ func (r *report) classifyOutcome(attacked target) outcome {
 		return outcomeClash
 	case len(r.findDownedAircraft()) > 0:
 		return outcomeAircraftDowned
-	case attacked.class == targetShip && sinkingWords.occursIn(r.body):
+	case r.target.class == targetShip && sinkingWords.occursIn(r.body):
 		return outcomeShipSunk
+	case r.weapon.projectile != "" && debrisWords.occursIn(r.lead[:r.predicate.end+len(commas.cutBefore(r.getObject()))]):
+		return outcomeDebris
 	case r.reportsHit():
 		return outcomeStrike
-	case action == actionIntercept, r.weapon.projectile != "" && interceptionWords.occursIn(r.body):
+	case action == actionIntercept, r.weapon.projectile != "" && r.reportsInterception():
 		return outcomeIntercepted
 	case missWords.occursIn(r.body):
 		return outcomeMissed
@@ -94,15 +101,22 @@ func (r *report) reportsHit() bool {
 	})
 }
 
+// reportsInterception reports whether a projectile that the lead sentence only launches was then intercepted.
+func (r *report) reportsInterception() bool {
+	return !strikeNouns.occursIn(r.lead) && slices.ContainsFunc(r.sentences, func(sentence passage) bool {
+		return interceptionWords.occursIn(negations.cutBefore(sentence))
+	})
+}
+
 // findDownedAircraft returns the noun phrase of a crewed aircraft that the lead sentence says was shot down.
 func (r *report) findDownedAircraft() passage {
 	clause := r.getClause()
-	verb, ok := interceptionWords.findFirst(clause)
-	if !ok || clause[verb.start].word[0] == 'i' {
+	verb, ok := shootdownWords.findFirst(clause)
+	if !ok {
 		return nil
 	}
 	nounPhrase := prepositions.cutBefore(clause[verb.end:])
-	if auxiliaries.endsAt(clause, verb.start) {
+	if auxiliaries.endsAt(clause, verb.start) || auxiliaries.startsAt(clause, verb.start) {
 		nounPhrase = clause[:verb.start]
 	}
 	if !crewedAircraft.occursIn(nounPhrase) || uncrewedMarkers.occursIn(nounPhrase) {
@@ -114,6 +128,8 @@ func (r *report) findDownedAircraft() passage {
 // resolveAim keeps relationToward only for a projectile whose arrival is not reported.
 func (r *locatedReport) resolveAim(stated relation) relation {
 	switch {
+	case stated == relationOn && (r.outcome == outcomeIntercepted || r.outcome == outcomeMissed):
+		return relationToward
 	case stated != relationToward:
 		return stated
 	case r.weapon.projectile == "":
@@ -141,9 +157,9 @@ func (r *locatedReport) buildPosition(site *location) *event.Position {
 		return nil
 	}
 	position := site.buildPosition()
-	if r.locality != "" && site == r.site {
+	if r.locality != nil && site == r.site {
 		position.Estimated = true
-		position.Description = r.locality + "; drawn at a general position for " + site.formatName()
+		position.Description = r.locality.name + "; drawn at a general position for " + site.formatName()
 	}
 	return &position
 }

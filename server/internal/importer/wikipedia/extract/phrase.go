@@ -15,6 +15,7 @@ const maxGapLength = 7
 //	attack(s/ed)  "attack", "attacks" or "attacked"
 //	the?          an optional term
 //	#             a number in digits or words
+//	^             a capitalized word
 //	…             up to maxGapLength tokens of any kind
 type phraseRow[V any] struct {
 	value   V
@@ -91,6 +92,12 @@ func (t phraseTable[V]) addPhrase(added phrase[V]) {
 	}
 }
 
+func (t term) matches(current token) bool {
+	return slices.Contains(t.words, current.word) ||
+		current.isNumber && slices.Contains(t.words, "#") ||
+		current.isCapitalized && slices.Contains(t.words, "^")
+}
+
 // matchTerms returns the index after the tokens that terms match from index on, or -1.
 func matchTerms(terms []term, tokens passage, index int) int {
 	if len(terms) == 0 {
@@ -105,7 +112,7 @@ func matchTerms(terms []term, tokens passage, index int) int {
 		}
 		return -1
 	}
-	if current := tokens.at(index); slices.Contains(first.words, current.word) || current.isNumber && slices.Contains(first.words, "#") {
+	if first.matches(tokens.at(index)) {
 		if end := matchTerms(rest, tokens, index+1); end >= 0 {
 			return end
 		}
@@ -121,6 +128,9 @@ func (t phraseTable[V]) matchAt(tokens passage, index int) (match[V], bool) {
 	candidates := t.phrasesByFirstWord[tokens.at(index).word]
 	if tokens.at(index).isNumber {
 		candidates = slices.Concat(candidates, t.phrasesByFirstWord["#"])
+	}
+	if tokens.at(index).isCapitalized && len(t.phrasesByFirstWord["^"]) > 0 {
+		candidates = slices.Concat(candidates, t.phrasesByFirstWord["^"])
 	}
 	longest := match[V]{start: index, end: index}
 	for _, candidate := range candidates {

@@ -7,21 +7,26 @@ type predicate struct {
 	match[action]
 	// subjectStart is the index at which the verb's own clause starts. The tokens before it name the speaker.
 	subjectStart int
-	isPassive    bool
+	// isPassive is true when the subject is what was harmed.
+	isPassive bool
 }
 
 var (
 	auxiliaries = newPhraseSet(`
 		is|are|was|were|been|be|being also|reportedly|allegedly|confirmed|reported|later|successfully|fatally|seriously|critically|heavily|severely|lightly|accidentally?`)
 	// passiveContinuations follow a participle in headline style: "Two soldiers killed in an ambush".
-	passiveContinuations = newPhraseSet(`killed|injured|wounded|dead|destroyed|damaged in|by|and|after|during|when|following|as|,`)
-	infinitiveMarkers    = newPhraseSet(`to`)
-	factualInfinitives   = newPhraseSet(`continue(s)|begin(s) to; use(s/d) … to`)
+	passiveContinuations = newPhraseSet(`killed|assassinated|injured|wounded|dead|destroyed|damaged in|by|and|after|during|when|following|as|,`)
+	// patientVerbs are active in form, but their subject is what was harmed.
+	patientVerbs = newPhraseSet(`
+		die(s); crash(es/ed); catch(es); caught; take(s) on water; come(s)|came under; suffer(s)
+		sink(s)|sunk|sank in|off|near|after|following|,`)
+	infinitiveMarkers  = newPhraseSet(`to`)
+	factualInfinitives = newPhraseSet(`continue(s)|begin(s) to; uses|used … to`)
 
 	// nounHomographs are the entries of verbs that can also be nouns or adjectives.
 	nounHomographs = newPhraseSet(`
 		strike(s); airstrikes; attack(s); bomb(s); shell(s); target(s/ed); raid(s); storm; ambush(es); assault(s); massacre(s)
-		torpedo; sabotage; damage; wounds; crash; impact; advance(d); capture; clash(es); fight; battle(s); down(ed); reach`)
+		torpedo; pound(s); sabotage; damage; wounds; crash; impact; advance(d); capture; clash(es); fight; battle(s); down(ed); reach`)
 	nounPrefixes = newPhraseSet(`a|an|the|of|in|on|by|from|with|its|their|'s|several|multiple|separate|overnight|heavy|#`)
 	nounSuffixes = newPhraseSet(`on|in|against|by|across|at|near|from|of|that|between|over|to|throughout|during|,|is|are|was|were|has|have|had`)
 	// verbPhrases are verbs even though a noun suffix follows.
@@ -53,11 +58,16 @@ func findPredicate(lead passage) (predicate, bool) {
 		case verb.value == actionNone, infinitiveMarkers.endsAt(lead, index) && !factualInfinitives.endsAt(lead, index):
 			return predicate{}, false
 		default:
-			isPassive := auxiliaries.endsAt(lead, index) || auxiliaries.startsAt(lead, index) || passiveContinuations.startsAt(lead, index)
-			return predicate{match: verb, subjectStart: subjectStart, isPassive: isPassive}, true
+			return predicate{match: verb, subjectStart: subjectStart, isPassive: isPassive(lead, verb)}, true
 		}
 	}
 	return findReportedAction(lead, subjectStart, true)
+}
+
+func isPassive(lead passage, verb match[action]) bool {
+	return auxiliaries.endsAt(lead, verb.start) || auxiliaries.startsAt(lead, verb.start) ||
+		passiveContinuations.startsAt(lead, verb.start) || patientVerbs.startsAt(lead, verb.start) ||
+		verb.value == actionOutcome && verb.start == len(lead)-1
 }
 
 var reportedActions = newPhraseTable([]phraseRow[action]{
@@ -65,7 +75,7 @@ var reportedActions = newPhraseTable([]phraseRow[action]{
 	{actionIntercept, `interception(s); intercepting; downing; shooting down`},
 	{actionCapture, `capturing; seizing`},
 	{actionClash, `clashes; fighting`},
-	{actionNone, `to; for; of; on; that; ceasefire; end; halt; pause`},
+	{actionNone, `no; to; for; of; on; that; ceasefire; end; halt; pause`},
 })
 
 // findReportedAction accepts an action that is the object of the reporting verb: "reports a drone attack on a depot".

@@ -21,57 +21,71 @@ const (
 const compassPoints = `north|south|east|west|northeast|northwest|southeast|southwest`
 
 var relationMarkers = newPhraseTable([]phraseRow[relation]{
-	{relationIn, `in; at; inside; within; into; along; through; transiting; crossing the; including`},
+	{relationIn, `in; at; inside; within; into; along; through; transit(s/ed/ing); cross(ing)|pass(ing) the; including`},
 	{relationOn, `
 		on; upon; against; strike(s); struck; striking; hit(s/ting); attack(s/ed/ing); target(s/ed/ing); bomb(s/ed); bombard(s/ed); shell(s/ed)
 		raid(s/ed); storm(s/ed); invade(s/d); besiege(s); pound(s); destroy(s/ed/ing); damage(s/d); damaging; damage to; enter(s/ed/ing)
 		capture(s/d); capturing; recapture(s/d); recapturing; seize(s/d); seizing; retake(s/n); take(s/n); took; liberate(s/d); overrun(s)
 		reach(es/ed); encircle(s/d); surround(s); control of|over; capture|recapture|seizure|shelling|bombing|bombardment|siege|invasion of`},
+	{relationIn, `in and around`},
 	{relationAcross, `across; throughout`},
 	{relationOver, `over; above`},
 	{relationNear, `
-		near; outside of?; around; close|next|adjacent to; ` + compassPoints + `|outskirts|vicinity of; km|kilometers|kilometres|miles|mi|nmi from|of
+		near; outside of?; around; close|next|adjacent to; ` + compassPoints + `|outskirts|vicinity|surroundings of; km|kilometers|kilometres|miles|mi|nmi from|of
 		road|highway|route between|linking|connecting`},
 	{relationOff, `off; coast of`},
-	{relationToward, `toward(s); advance(s/d)|advancing on; approaching`},
-	{relationFrom, `from`},
+	{relationToward, `toward(s); advance(s/d)|advancing on; approaching; direction of; intended for`},
+	{relationFrom, `from inside|within?; launched|fired by … forces|militants|rebels|militias in`},
 	{relationNone, `
 		of; to; for; with; by; between; bordering; about; than; that; when; while; but; leaving; fleeing
 		kill(s/ed/ing); injure(s/d); injuring; wound(s/ed/ing); causing; forcing; say(s); is; are; was; were`},
 })
 
-// partitives stand between a relation marker and the name: "in the port city of Odesa".
-var partitives = newPhraseSet(`
-	city|cities|town(s)|village(s)|settlement(s)|capital|port(s)|island(s)|area(s)|district(s)|region(s)|province(s)|state(s)|part(s) of
-	neighborhood(s)|neighbourhood(s)|suburb(s)|centre|center|stronghold|community|locality|municipality|kibbutz|camp(s)|hub|side|section of
-	oblast(s)|raion|governorate(s)|territory|valley|commune|quarter|emirate|airspace|waters|all|most|much|heart|zone|sector|township|rest of`)
+var (
+	// classifiers stand between a relation marker and the name: "in the port city of Odesa".
+	classifiers = newPhraseSet(`
+		city|cities|town(s)|village(s)|settlement(s)|capital|port(s)|island(s)|region(s)|province(s)|state(s)|stronghold|community of
+		locality|municipality|kibbutz|camp(s)|hub|oblast(s)|raion|governorate(s)|territory|valley|commune|emirate|township|all|entirety of`)
+	// partitives limit the action to a part of the location: "captures a district of Chasiv Yar".
+	partitives = newPhraseSet(`
+		area(s)|district(s)|part(s)|neighborhood(s)|neighbourhood(s)|suburb(s)|centre|center|side(s)|section|quarter|airport(s) of
+		airspace|waters|most|much|heart|zone|sector|rest of`)
+)
 
 // findRelation walks back from a mention to the word that governs it. It passes adjectives, commas and other names,
 // so that every name in "on Izium, Kharkiv Oblast, and Sumy" gets the same relation.
 func (r *report) findRelation(found mention) relation {
+	isPartial := false
 	for index := found.start; index > r.predicate.subjectStart; index-- {
+		isPartial = isPartial || partitives.endsAt(r.lead, index)
 		isInsideName := r.lead[index-1].word == "of" && r.lead.at(index-2).isCapitalized && index < found.start
-		if isInsideName || partitives.endsAt(r.lead, index) || index > 1 && r.lead[index-1].isCapitalized {
+		if isInsideName || partitives.endsAt(r.lead, index) || classifiers.endsAt(r.lead, index) || index > 1 && r.lead[index-1].isCapitalized {
 			continue
 		}
 		if marker, ok := relationMarkers.matchBefore(r.lead, index); ok {
-			return r.refineRelation(marker, found)
+			return r.refineRelation(marker, found, isPartial)
 		}
 	}
 	if r.predicate.isPassive && !casualtyVerbs.startsAt(r.lead, r.predicate.start) {
-		return relationOn
+		return r.refineRelation(match[relation]{value: relationOn, start: found.start}, found, isPartial)
 	}
 	return relationNone
 }
 
 var launchVerbs = newPhraseSet(`launch(es/ed); fire(s/d)`)
 
-func (r *report) refineRelation(marker match[relation], found mention) relation {
+func (r *report) refineRelation(marker match[relation], found mention, isPartial bool) relation {
 	switch word := r.lead[marker.start].word; {
 	case (word == "at" || word == "into") && r.weapon.projectile != "" && launchVerbs.occursIn(r.lead[:marker.start]):
 		return relationToward
-	case marker.value == relationOn && r.lead.at(found.end).word == "'s":
+	case marker.value == relationOn && (isPartial || r.lead.at(found.end).word == "'s"):
 		return relationIn
+	case marker.value == relationOff && found.scale == scaleSea:
+		return relationIn
+	case marker.value == relationFrom && word != "from" && found.scale < scaleSmallCountry:
+		return relationIn // "launched by rebels in Kosti" names the target, and "launched by rebels in Yemen" the origin.
+	case marker.value == relationOver && r.lead.at(marker.end).isNumber:
+		return relationNone
 	default:
 		return marker.value
 	}

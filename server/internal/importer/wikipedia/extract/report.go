@@ -16,25 +16,43 @@ type report struct {
 	lead, body passage
 	predicate  predicate
 	weapon     weapon
+	target     target
+	// candidates are the names that can say where the action happened.
+	candidates []mention
 	// attacker and speaker are nil when the item names no known party in that role.
 	attacker, speaker *actor
+	// isUnconfirmed is true when the action rests on the word of someone who is not a known party.
+	isUnconfirmed bool
 }
 
-const monthNames = `january|february|march|april|may|june|july|august|september|october|november|december`
+const (
+	monthNames   = `january|february|march|april|may|june|july|august|september|october|november|december`
+	weekdayNames = `monday|tuesday|wednesday|thursday|friday|saturday|sunday`
+)
 
 var (
 	followUpMarkers = newPhraseSet(`
 		death|casualty toll; number of … killed|deaths|dead|casualties … rise(s)|increase(s)|reach(es)|surpass(es); yesterday
 		previous day|week|month; day before; days|weeks|months|years|week|month|year ago|earlier|prior; last|this week|month|year|weekend
-		past|last #|few|several? days|week(s)|month(s)|year(s); over|on|during the? weekend; so far; to date; recent
+		last spring|summer|autumn|winter; during the conflict|war; during ` + monthNames + `; in|over # days|weeks|months|years; past 72|96 hours
+		past|last #|few|several? days|week(s)|month(s)|year(s); over|on|during the? weekend; recent; previously hit|struck|damaged
 		in|on|between|from|last early|late|mid? #? ` + monthNames + `; in|during 2022|2023|2024|2025|2026|2027|2028|2029
 		of|from his|her|their? injuries|wounds; body|bodies|remains … found|recovered`)
-	statisticMarkers = newPhraseSet(`since the? start|beginning|onset|outbreak|ceasefire|war|conflict|blockade|#|` + monthNames)
-	recordMarkers    = newPhraseSet(`first|second|largest|deadliest|heaviest|biggest|worst|most|deepest|highest|bringing|raising|with`)
-	accidentMarkers  = newPhraseSet(`
-		accident; malfunction; technical|mechanical failure|fault|issue(s); malnutrition; starvation; famine; hunger; hypothermia; cholera
-		stampede; crowd crush; flood(s/ing); landslide; custody; exercise(s); drill(s); protest(s); protesters; demonstrators
-		airdrop(s/ped); espionage; spying; cyberattack(s); cyber; hackers; earthquake`)
+	statisticMarkers = newPhraseSet(`
+		so far; to date; since the? start|beginning|onset|outbreak|ceasefire|war|conflict|blockade|year|#|` + monthNames + `|` + weekdayNames)
+	recordMarkers = newPhraseSet(`first|second|largest|deadliest|heaviest|biggest|worst|most|deepest|highest|bringing|raising|with`)
+	// nonCombatMarkers rule out an attack even when the sentence names a weapon.
+	nonCombatMarkers = newPhraseSet(`
+		accident; malfunction; misfire; technical|mechanical failure|fault|issue(s); exercise(s); drill(s); by suicide; unknown causes
+		unexploded; controlled detonation; airdrop(s/ped); espionage; spying; cyberattack(s); cyber; hackers`)
+	// civilCauses rule out an attack unless the sentence names a weapon before them.
+	civilCauses = newPhraseSet(`
+		malnutrition; starvation; famine; hunger; hypothermia; cholera; stampede; crowd crush; flood(s/ing); landslide; earthquake
+		custody; protest(s); protesters; demonstrators`)
+	// capturedObjects are people and equipment, whose capture changes no territory.
+	capturedObjects = newPhraseSet(`
+		soldier(s)|servicemen|troops|prisoner(s)|fighter(s)|militant(s)|member(s)|people|men|nationals|citizens|commander|leader|mercenaries
+		vehicle(s)|weapons|equipment|shipment|missile(s)|drone(s)|assets|power`)
 	combatants = newPhraseSet(`
 		gunman|gunmen|militant(s)|insurgent(s)|rebel(s)|jihadist(s)|fighters|militia(s)|militiamen|assailant(s)|attacker(s)|settler(s)
 		troops|soldier(s)|tank(s)|sniper(s)|terrorists|paramilitaries|mercenaries|police; armed men|group(s); special|security|ground forces`)
@@ -51,10 +69,7 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 	if len(fullSentences) == 0 {
 		return nil, SkipNoAction
 	}
-	r := &report{item: item}
-	for _, sentence := range fullSentences {
-		r.sentences = append(r.sentences, removeBackground(sentence))
-	}
+	r := &report{item: item, sentences: listRelevantSentences(fullSentences)}
 	r.lead, r.body = r.sentences[0], slices.Concat(r.sentences...)
 
 	if r.front = findFront(item.Topics, r.lead); r.front == "" {
@@ -64,16 +79,33 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 		return nil, SkipFollowUp
 	}
 	var ok bool
-	if r.predicate, ok = findPredicate(r.lead); !ok || accidentMarkers.occursIn(r.lead) {
+	if r.predicate, ok = findPredicate(r.lead); !ok || isNonCombat(r.lead) {
 		return nil, SkipNoAction
 	}
 	r.speaker = r.findSpeaker(fullSentences[0])
+	r.isUnconfirmed = r.speaker == nil && r.isHearsay(fullSentences[0])
 	r.attacker = r.findAttacker()
+	r.target = r.findTarget()
 	r.weapon = r.findWeapon()
 	if !r.hasMilitaryCause() {
 		return nil, SkipNoAction
 	}
+	r.candidates = r.listCandidates()
+	if r.isDeathNotice() {
+		return nil, SkipFollowUp
+	}
 	return r, NotSkipped
+}
+
+func isNonCombat(lead passage) bool {
+	cause, hasCivilCause := civilCauses.findFirst(lead)
+	return nonCombatMarkers.occursIn(lead) || hasCivilCause && !weapons.occursIn(lead[:cause.start])
+}
+
+// isDeathNotice reports whether the item announces a death without weapon or location, which can be months old.
+func (r *report) isDeathNotice() bool {
+	return casualtyVerbs.startsAt(r.lead, r.predicate.start) && !weapons.occursIn(r.getClause()) &&
+		!locationPhrases.occursIn(r.getClause())
 }
 
 // isStatistic tells a running total from a new action that sets a record, "the largest since the start of the war".
@@ -88,11 +120,14 @@ func (r *report) hasMilitaryCause() bool {
 	hasArmedAgent := combatants.occursIn(agent) || armedForces.occursIn(agent)
 	switch r.predicate.value {
 	case actionOutcome:
+		if crashVerbs.startsAt(r.lead, r.predicate.start) && crewedAircraft.occursIn(r.getSubject()) {
+			return len(r.findDownedAircraft()) > 0
+		}
 		return weapons.occursIn(r.getClause()) || r.attacker != nil || hasArmedAgent || namesAction(r.getObject())
 	case actionIntercept:
 		return weapons.occursIn(r.getClause()) || crewedAircraft.occursIn(r.getClause())
 	case actionCapture:
-		return r.attacker != nil || hasArmedAgent
+		return (r.attacker != nil || hasArmedAgent) && !capturedObjects.occursIn(r.getPatientPhrase())
 	case actionAdvance:
 		return hasArmedAgent && !r.predicate.isPassive
 	default:
@@ -112,6 +147,16 @@ func (r *report) getSubject() passage {
 // getObject returns everything in the lead sentence after the predicate.
 func (r *report) getObject() passage {
 	return r.lead[r.predicate.end:]
+}
+
+var patientEndings = newPhraseSet(`,|in|on|at|near|from|with|during|and|by|alongside`)
+
+// getPatientPhrase returns the head of the subject of a passive predicate, or of the object of an active one.
+func (r *report) getPatientPhrase() passage {
+	if r.predicate.isPassive {
+		return patientEndings.cutBefore(r.getSubject())
+	}
+	return patientEndings.cutBefore(r.lead[r.predicate.start:])
 }
 
 // getAgentPhrase returns the subject of an active predicate, or what follows "by" after a passive one.

@@ -1,6 +1,7 @@
 package extract
 
 import (
+	"cmp"
 	"slices"
 
 	"groundtrack/server/internal/event"
@@ -8,12 +9,16 @@ import (
 
 const (
 	nationwideMissileCount = 50
-	siteModifiers          = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|energy|power|nuclear|major|more?`
+	// nationwideDroneCount drones aimed at a country as a whole describe a nationwide attack.
+	nationwideDroneCount = 100
+	siteModifiers        = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|energy|power|nuclear|major|more?`
 )
 
 var (
-	nationwideMarkers = newPhraseSet(`nationwide; countrywide; nation|country wide; across|throughout the country; across|throughout ukraine|russia|iran|israel|lebanon|yemen|syria|sudan|mali|myanmar`)
+	nationwideMarkers = newPhraseSet(`nationwide; countrywide; nation|country wide; across|throughout the country; across|throughout in? ukraine|russia|iran|israel|lebanon|yemen|syria|sudan|mali|myanmar`)
 	missileCounts     = newPhraseSet(`# russian|iranian? ballistic|cruise? and? ballistic|cruise? missiles`)
+	droneCounts       = newPhraseSet(`# of? ^? #? long? range? attack|kamikaze|strike? drones`)
+	massAttacks       = newPhraseSet(`massive|largest|large … drone|missile|air|aerial attack|strike(s)|barrage`)
 	severalSites      = newPhraseSet(`
 		several|multiple|various|numerous|#|many of? other|different|separate? ` + siteModifiers + ` ` + siteModifiers + ` ` +
 		`cities|towns|villages|settlements|regions|oblasts|provinces|governorates|areas|locations|sites|targets|bases|ports|airports|airfields|airbases|refineries|facilities|stations|plants
@@ -41,41 +46,57 @@ func (r *locatedReport) rateSeverity() int {
 }
 
 func (r *locatedReport) isNationwide() bool {
-	return r.outcome == outcomeStrike && nationwideMarkers.occursIn(r.lead) ||
-		slices.ContainsFunc(missileCounts.findAll(r.body), func(count match[struct{}]) bool {
-			return r.body[count.start].parseCount() >= nationwideMissileCount && !hardwareModels.endsAt(r.body, count.start+1)
-		})
+	if findMaxCount(missileCounts, r.body) >= nationwideMissileCount {
+		return true
+	}
+	area := cmp.Or(r.extent, r.site)
+	isOnCountry := area != nil && area.scale >= scaleSmallCountry && r.locality == nil
+	isMassAttack := findMaxCount(droneCounts, r.body) >= nationwideDroneCount || massAttacks.occursIn(r.lead)
+	return r.outcome == outcomeStrike && (nationwideMarkers.occursIn(r.lead) || isOnCountry && isMassAttack)
+}
+
+// findMaxCount returns the highest number that starts one of counts. The digits of a model name are not a count.
+func findMaxCount(counts phraseSet, tokens passage) int {
+	maxCount := 0
+	for _, count := range counts.findAll(tokens) {
+		if previous := tokens.at(count.start - 1); !previous.isCapitalized || count.start == 1 {
+			maxCount = max(maxCount, tokens[count.start].parseCount())
+		}
+	}
+	return maxCount
 }
 
 func (r *locatedReport) hasSeveralSites() bool {
 	if r.outcome != outcomeStrike && r.outcome != outcomeCaptured {
 		return false
 	}
-	isAcrossArea := slices.ContainsFunc(r.listCandidates(), func(found mention) bool {
+	isAcrossArea := slices.ContainsFunc(r.candidates, func(found mention) bool {
 		return found.relation == relationAcross && found.scale > scaleTown
 	})
-	return isAcrossArea || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
+	isBreakdown := r.extent != nil && isInBreakdown(r.lead, r.site.start)
+	return isAcrossArea || isBreakdown || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
 }
 
 func (r *locatedReport) isTownCaptured() bool {
 	if r.outcome != outcomeCaptured {
 		return false
 	}
-	object := prepositions.cutBefore(r.lead[r.predicate.start:])
-	isTownObject := r.site != nil && r.site.scale == scaleTown && r.site.relation == relationOn
-	return townMarkers.occursIn(object) || isTownObject && !villageMarkers.occursIn(object)
+	object, captured := r.getPatientPhrase(), cmp.Or(r.locality, r.site)
+	isTownObject := captured != nil && captured.scale == scaleTown && captured.relation == relationOn
+	return (townMarkers.occursIn(object) || isTownObject) && !villageMarkers.occursIn(object) && !partitives.occursIn(object)
 }
 
 // isSignificantTarget reports whether a town, a facility or a ship was attacked.
 func (r *locatedReport) isSignificantTarget() bool {
+	struck := cmp.Or(r.locality, r.site)
 	switch {
 	case r.outcome == outcomeClash || r.target.class == targetLocal:
 		return false
-	case r.target.class != targetNone:
+	case r.target.class != targetNone, struck != nil && struck.scale == scaleFacility && struck.relation != relationNear:
 		return true
 	case r.weapon.kind == event.KindGround && smallArms.occursIn(tokenize(r.weapon.noun)):
 		return false
 	default:
-		return r.locality != "" || r.site != nil && r.site.scale <= scaleTown
+		return struck != nil && struck.scale <= scaleTown
 	}
 }

@@ -17,9 +17,11 @@ const (
 type target struct {
 	class targetClass
 	noun  string
+	// owner is nil unless the item names it directly before the noun.
+	owner *actor
 }
 
-const shipNouns = `ship(s)|vessel(s)|tanker(s)|warship(s)|frigate|corvette|destroyer(s)|submarine|ferry|tugboat|freighter|minesweeper`
+const shipNouns = `ship(s)|vessel(s)|tanker(s)|supertanker|warship(s)|frigate|corvette|destroyer(s)|submarine|ferry|tugboat|freighter|minesweeper`
 
 var targets = newPhraseTable([]phraseRow[targetClass]{
 	{targetShip, `oil|cargo|container|commercial|merchant|patrol|landing|lng|chemical|fishing|civilian|naval|spy? ` + shipNouns + `
@@ -35,39 +37,76 @@ var targets = newPhraseTable([]phraseRow[targetClass]{
 		field|maternity? hospital(s); clinic; school(s); university; kindergarten; dormitory; market(place); supermarket; shopping center|centre|mall
 		mosque; church; monastery; cathedral; synagogue; hotel; restaurant; cafe|café; prison; embassy; consulate; shelter(s); gold|coal mine
 		refugee|displacement|tent|military|army|training? camp(s); tent encampment; aid distribution? site(s)|center(s)|centre(s)|point
-		data|health|medical|detention|logistics|training center(s)|centre(s); border crossing`},
+		data|health|medical|detention|logistics|training|research|control|vaccination center(s)|centre(s); border crossing
+		seaport; sports hall|complex; stadium; industrial|business park|zone|area; training ground; nursing home; orphanage; bakery; store; museum`},
 	{targetSettlement, `village(s); town(s); cities; settlement(s)`},
 	{targetLocal, `
 		aid|military|humanitarian|army|fuel? convoy; police|military|civilian? vehicle(s); car(s); motorcycle; truck(s); bus; minibus; van
 		ambulance(s); passenger|freight? train; tent(s); checkpoint(s); military|army? outpost(s)|position(s)|post(s); patrol; tunnel(s)
-		funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s); military targets`},
+		funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s)|systems; missile launch? sites; military? targets`},
 })
 
 var (
 	targetIntroducers = newPhraseSet(`
 		on|at|against|upon|inside|targeting|hitting|striking|target(s/ed)|hit(s)|strike(s)|struck|attack(s/ed)|bomb(s/ed)|shell(s/ed)
-		raid(s/ed)|storm(s/ed)|ambush(es/ed)|destroy(s/ed)|damage(s/d)|sink(s)|sunk|sank|disable(s/d)|hijack(s/ed)|torch(es)
+		raid(s/ed)|storm(s/ed)|ambush(es/ed)|destroy(s/ed)|damage(s/d)|sink(s)|sunk|sank|disable(s/d)|hijack(s/ed)|torch(es)|enter(s)
 		capture(s/d)|recapture(s/d)|seize(s/d)|retake(s/n)|overrun(s); shelling|bombing|control of; fire to; fire(s/d)|crash(es) into`)
 	// targetBoundaries end the noun phrase that follows an introducer.
 	targetBoundaries = newPhraseSet(`
 		in|near|by|from|with|to|for|across|over|when|while|that|during|outside|off|,|kill(s/ed/ing)|injure(s/d)|injuring|wounding|causing|damaging|destroying`)
 	// compoundHeads follow a target noun that only modifies another noun or introduces a name: "port city", "town of".
-	compoundHeads = newPhraseSet(`city|town|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)`)
+	compoundHeads = newPhraseSet(`city|town|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
+	// casualtyBreakdowns name a target that belongs to only a part of the action.
+	casualtyBreakdowns = newPhraseSet(`including at? least? #`)
+	// platformMarkers precede a ship that fired.
+	platformMarkers = newPhraseSet(`from; by`)
+	ownerSuffixes   = newPhraseSet(`'s; defense|defence|armed|air? force(s); navy|naval|army|military`)
+	// vagueTargets say nothing in a title without their owner.
+	vagueTargets = newPhraseSet(`targets; position(s); post(s); headquarters`)
 )
 
 // findTarget returns the object of the attack, or the subject of a passive predicate.
 func (r *report) findTarget() target {
 	clause := r.getClause()
 	for _, found := range targets.findAll(clause) {
-		isName := clause[found.end-1].isCapitalized && found.start > 0
-		introducesName := found.value == targetSettlement && (clause.at(found.end).word == "of" || clause.at(found.end).isCapitalized)
-		if isName || introducesName || compoundHeads.startsAt(clause, found.end) || !r.isTargeted(found.start) {
+		if startsLongerPhrase(clause, found) || isInBreakdown(clause, found.start) {
 			continue
 		}
-		noun := strings.ToLower(clause[found.start:found.end].quote(r.item.Text))
-		return target{class: found.value, noun: strings.Replace(noun, "lng", "LNG", 1)}
+		if r.isTargeted(found.start) || found.value == targetShip && !r.isPlatform(found.start) {
+			noun := strings.ToLower(clause[found.start:found.end].quote(r.item.Text))
+			return target{class: found.value, noun: strings.Replace(noun, "lng", "LNG", 1), owner: findAdjacentOwner(clause, found.start)}
+		}
 	}
 	return target{}
+}
+
+// startsLongerPhrase is true for "town of Bara", "Port Sudan" and "bus driver".
+func startsLongerPhrase(clause passage, found match[targetClass]) bool {
+	next := clause.at(found.end)
+	return found.value == targetSettlement && next.word == "of" || found.value != targetShip && next.isCapitalized ||
+		compoundHeads.startsAt(clause, found.end)
+}
+
+func isInBreakdown(clause passage, index int) bool {
+	breakdowns := casualtyBreakdowns.findAll(clause[:index])
+	return len(breakdowns) > 0 && !commas.occursIn(clause[breakdowns[len(breakdowns)-1].end:index])
+}
+
+// isPlatform reports whether the ship at clauseIndex fired or defended, as opposed to being attacked.
+func (r *report) isPlatform(clauseIndex int) bool {
+	isAgent := !r.predicate.isPassive && clauseIndex < len(r.getSubject())
+	return isAgent || platformMarkers.occursIn(r.getClause().slice(clauseIndex-maxNameLength, clauseIndex))
+}
+
+func findAdjacentOwner(clause passage, index int) *actor {
+	if suffix, ok := ownerSuffixes.matchBefore(clause, index); ok && !actors.endsAt(clause, index) {
+		index = suffix.start
+	}
+	owner, ok := actors.matchBefore(clause, index)
+	if !ok || oppositions.endsAt(clause, owner.start) || clause.at(index).isCapitalized && !ownerSuffixes.startsAt(clause, index) {
+		return nil
+	}
+	return owner.value
 }
 
 func (r *report) isTargeted(clauseIndex int) bool {
@@ -81,7 +120,5 @@ func (r *report) isTargeted(clauseIndex int) bool {
 			return false
 		}
 	}
-	return r.predicate.isPassive && !casualtyVerbs.startsAt(r.lead, r.predicate.start) || intransitiveOutcomes.startsAt(r.lead, r.predicate.start)
+	return r.predicate.isPassive && !casualtyVerbs.startsAt(r.lead, r.predicate.start)
 }
-
-var intransitiveOutcomes = newPhraseSet(`sink(s); sank; catch(es); caught; take(s) on water`)

@@ -21,8 +21,6 @@ const (
 	detailNoLocation
 )
 
-var unconfirmedMarkers = newPhraseSet(`reportedly; allegedly; is|are reported`)
-
 func (r *locatedReport) buildTitle() string {
 	for level := detailFull; ; level++ {
 		if title := capitalize(r.formatTitle(level)); utf8.RuneCountInString(title) <= maxTitleLength || level == detailNoLocation {
@@ -35,6 +33,8 @@ func (r *locatedReport) formatTitle(level detail) string {
 	switch r.outcome {
 	case outcomeIntercepted:
 		return r.formatInterception(level)
+	case outcomeDebris:
+		return r.formatDebris(level)
 	case outcomeAircraftDowned:
 		return r.formatShootdown(level)
 	case outcomeShipSunk:
@@ -53,53 +53,101 @@ func (r *locatedReport) formatTitle(level detail) string {
 // nounsTakingOn can be followed by "on" and what was attacked.
 var nounsTakingOn = newPhraseSet(`strike(s); airstrike(s); attack(s); raid(s); assault(s); barrage; ambush(es); fire`)
 
-var nounsTakingOf = newPhraseSet(`shelling; bombardment(s)`)
+var countableNouns = newPhraseSet(`strike|airstrike|attack|raid`)
+
+var nounsTakingOf = newPhraseSet(`shelling; bombardment(s); bombing(s)`)
 
 func (r *locatedReport) formatStrike(level detail) string {
-	noun := tokenize(r.weapon.noun)
-	preposition := "at"
-	if nounsTakingOn.endsAt(noun, len(noun)) {
-		preposition = "on"
-	} else if nounsTakingOf.endsAt(noun, len(noun)) {
-		preposition = "of"
+	noun := r.weapon.noun
+	if words := tokenize(noun); countableNouns.endsAt(words, len(words)) && r.hasSeveralSites() {
+		noun += "s"
 	}
-
-	object := r.formatWhere(level)
-	if name, ok := r.formatDirectObject(level); ok && preposition != "at" && (r.target.noun == "" || r.isFacilitySite()) {
-		object = joinWords(preposition, name)
-	} else if r.target.noun != "" && level < detailNoTarget && !strings.Contains(strings.ToLower(object), r.target.noun) {
-		object = joinWords(preposition, r.target.noun, object)
+	object, where := r.formatStrikeObject(selectPreposition(noun), level)
+	if object == "" && where == "" && level < detailNoLocation {
+		where = r.formatConflict()
 	}
-
 	if r.isOwnClaim() {
-		return joinWords(r.attacker.formatClause("claim"), r.weapon.noun, object)
+		return joinWords(r.attacker.formatClause("claim"), noun, object, where)
 	}
-	return r.attribute(joinWords(r.formatQualifier("reported"), r.attacker.getAdjective(), r.weapon.noun, object))
+	return r.attributeAction(joinWords(r.attacker.getAdjective(), noun), object, where)
+}
+
+func selectPreposition(noun string) string {
+	switch words := tokenize(noun); {
+	case nounsTakingOn.endsAt(words, len(words)):
+		return "on"
+	case len(words) == 1 && nounsTakingOf.occursIn(words):
+		return "of"
+	default:
+		return "at"
+	}
+}
+
+// formatStrikeObject returns what was attacked, with preposition, and where. Either can be "".
+func (r *locatedReport) formatStrikeObject(preposition string, level detail) (object, where string) {
+	attacked := r.formatTarget(level)
+	if name, ok := r.formatDirectObject(level); ok && preposition != "at" && attacked == "" {
+		return joinWords(preposition, name), ""
+	}
+	if attacked != "" {
+		object = joinWords(preposition, attacked)
+	}
+	return object, r.formatWhere(level)
+}
+
+// formatTarget returns the target with its owner, or "" when it adds nothing to the location.
+func (r *locatedReport) formatTarget(level detail) string {
+	named, _ := r.describeSite(level)
+	isNamed := named != nil && (strings.Contains(strings.ToLower(named.name), r.target.noun) ||
+		named.scale == scaleFacility && r.target.class == targetFacility && named.relation != relationNear)
+	switch {
+	case level >= detailNoTarget || isNamed || r.extent != nil:
+		return ""
+	case r.target.owner != nil && r.target.owner != r.attacker:
+		return joinWords(r.target.owner.adjective, r.target.noun)
+	case vagueTargets.startsAt(tokenize(r.target.noun), 0):
+		return ""
+	default:
+		return r.target.noun
+	}
+}
+
+func (r *locatedReport) formatDebris(level detail) string {
+	debris := joinWords(r.attacker.getAdjective(), r.weapon.projectile, "debris")
+	return r.attributeClause(joinWords(debris, r.formatQualifier("reportedly"), "falls", r.formatWhere(level)))
 }
 
 func (r *locatedReport) formatInterception(level detail) string {
-	projectiles := joinWords(r.attacker.getAdjective(), r.formatProjectiles())
+	projectiles, where := joinWords(r.attacker.getAdjective(), r.formatProjectiles()), r.formatWhere(level)
 	defender := r.speaker
 	if r.predicate.value == actionIntercept {
-		defender = cmp.Or(r.findAgent(), r.speaker)
+		defender = r.findAgent()
 	}
-	switch {
-	case defender == nil || defender == r.attacker || level >= detailNoTarget:
-		return r.attribute(joinWords(projectiles, r.formatQualifier("reportedly"), "intercepted", r.formatWhere(level)))
-	case r.site != nil && r.site.name == defender.name:
-		level = detailNoLocation
+	if defender == nil || defender == r.attacker || level >= detailNoTarget {
+		verb := joinWords(r.formatQualifier("reportedly"), "intercepted")
+		if r.site != nil && r.site.relation == relationToward {
+			return r.attributeClause(joinWords(projectiles, where, verb))
+		}
+		return r.attributeClause(joinWords(projectiles, verb, where))
+	}
+	if r.site != nil && r.site.name == defender.name {
+		where = ""
+	}
+	verb := "intercept"
+	if shootdownWords.startsAt(r.lead, r.predicate.start) {
+		verb = "down"
 	}
 	if defender == r.speaker {
-		return joinWords(defender.formatClause("report"), "intercepting", projectiles, r.formatWhere(level))
+		return joinWords(defender.formatClause("report"), verb+"ing", projectiles, where)
 	}
-	return r.attribute(joinWords(defender.formatClause("intercept"), projectiles, r.formatWhere(level)))
+	return r.attributeClause(joinWords(defender.formatClause(joinWords(r.formatQualifier("reportedly"), verb)), projectiles, where))
 }
 
 // formatProjectiles returns "drone", "missiles" or "missiles and drones".
 func (r *locatedReport) formatProjectiles() string {
 	clause := r.getClause()
 	var first match[weapon]
-	for _, used := range listWeapons(clause) {
+	for _, used := range r.listUsedWeapons() {
 		switch {
 		case used.value.projectile == "":
 		case first.value.projectile == "":
@@ -111,6 +159,9 @@ func (r *locatedReport) formatProjectiles() string {
 	if first.value.projectile != "" && (strings.HasSuffix(clause[first.end-1].word, "s") || projectileHeads.startsAt(clause, first.end)) {
 		return first.value.projectile + "s"
 	}
+	if first.value.projectile == "" && r.weapon.noun == "strike" {
+		return "projectiles"
+	}
 	return cmp.Or(first.value.projectile, r.weapon.noun)
 }
 
@@ -119,15 +170,24 @@ func (r *locatedReport) formatShootdown(level detail) string {
 	model, _ := crewedAircraft.findFirst(nounPhrase)
 	owner := findOwner(nounPhrase, match[event.HardwareType]{start: model.start})
 	aircraft := joinWords(owner.getAdjective(), nounPhrase[model.start:model.end].quote(r.item.Text))
-	return r.attribute(joinWords(aircraft, r.formatQualifier("reportedly"), "shot down", r.formatWhere(level)))
+	return r.attributeClause(joinWords(aircraft, r.formatQualifier("reportedly"), "shot down", r.formatWhere(level)))
 }
 
+var singleSinkings = newPhraseSet(`one … sink(s/ing)|sunk|sank; sinking one`)
+
 func (r *locatedReport) formatSinking(level detail) string {
+	ship := joinWords(r.target.owner.getAdjective(), r.target.noun)
+	if singleSinkings.occursIn(r.body) {
+		ship = strings.TrimSuffix(ship, "s")
+	}
+	if r.isOwnClaim() {
+		return joinWords(r.attacker.formatClause("claim"), "sinking of", ship, r.formatWhere(level))
+	}
 	cause := ""
 	if level < detailNoTarget {
 		cause = joinWords("after", r.attacker.getAdjective(), r.weapon.noun)
 	}
-	return r.attribute(joinWords(r.target.noun, r.formatQualifier("reportedly"), "sunk", r.formatWhere(level), cause))
+	return r.attributeClause(joinWords(ship, r.formatQualifier("reportedly"), "sunk", r.formatWhere(level), cause))
 }
 
 func (r *locatedReport) formatCapture(level detail) string {
@@ -143,9 +203,9 @@ func (r *locatedReport) formatCapture(level detail) string {
 	case r.isOwnClaim():
 		return joinWords(r.attacker.formatClause("claim"), noun, "of", object)
 	case r.attacker == nil:
-		return r.attribute(joinWords(object, r.formatQualifier("reportedly"), verb+"d"))
+		return r.attributeAction(noun, "of "+object, "")
 	default:
-		return r.attribute(joinWords(r.attacker.getForces().formatClause(joinWords(r.formatQualifier("reportedly"), verb)), object))
+		return r.attributeClause(joinWords(r.attacker.getForces().formatClause(joinWords(r.formatQualifier("reportedly"), verb)), object))
 	}
 }
 
@@ -155,7 +215,7 @@ var advanceVerbs = newPhraseTable([]phraseRow[string]{
 
 func (r *locatedReport) formatAdvance(level detail) string {
 	if r.attacker == nil {
-		return r.attribute(joinWords(r.formatQualifier("reported"), "ground advance", r.formatWhere(level)))
+		return r.attributeClause(joinWords(r.formatQualifier("reported"), "ground advance", r.formatWhere(level)))
 	}
 	if r.isOwnClaim() {
 		return joinWords(r.attacker.formatClause("claim"), "advance", r.formatWhere(level))
@@ -166,32 +226,48 @@ func (r *locatedReport) formatAdvance(level detail) string {
 			verb, object = stated.value, name
 		}
 	}
-	return r.attribute(joinWords(r.attacker.getForces().formatClause(joinWords(r.formatQualifier("reportedly"), verb)), object))
+	return r.attributeClause(joinWords(r.attacker.getForces().formatClause(joinWords(r.formatQualifier("reportedly"), verb)), object))
 }
 
 func (r *locatedReport) formatClash(level detail) string {
 	parties := ""
-	if first, second := r.findClashParties(); first != nil && second != nil && first != second && level < detailNoTarget {
+	switch first, second := r.findClashParties(); {
+	case first == nil || second == nil || first == second || level >= detailNoTarget:
+	case first.isState && second.isState:
+		parties = joinWords("between", first.adjective, "and", second.getForces().name)
+	default:
 		parties = joinWords("between", first.getForces().name, "and", second.getForces().name)
 	}
-	return r.attribute(joinWords("clashes", r.formatQualifier("reported"), parties, r.formatWhere(level)))
+	return r.attributeAction("clashes", "", cmp.Or(joinWords(parties, r.formatWhere(level)), r.formatConflict()))
 }
 
 func (r *locatedReport) isOwnClaim() bool {
 	return r.speaker != nil && r.speaker == r.attacker
 }
 
-// attribute appends the party on whose word the action is reported.
-func (r *locatedReport) attribute(title string) string {
+// attributeClause prefixes the party on whose word the action is reported.
+func (r *locatedReport) attributeClause(clause string) string {
 	if r.speaker == nil {
-		return title
+		return clause
 	}
-	return title + ", " + r.speaker.formatClause("say")
+	return joinWords(r.speaker.formatClause("say"), clause)
+}
+
+// attributeAction does the same for a title that is a noun phrase. object is what was attacked, and can be "".
+func (r *locatedReport) attributeAction(action, object, where string) string {
+	switch {
+	case r.speaker != nil:
+		return joinWords(r.speaker.formatClause("report"), action, object, where)
+	case object == "":
+		return joinWords(action, r.formatQualifier("reported"), where)
+	default:
+		return joinWords(r.formatQualifier("reported"), action, object, where)
+	}
 }
 
 // formatQualifier returns qualifier when the item marks the action as unconfirmed and names no party as its source.
 func (r *locatedReport) formatQualifier(qualifier string) string {
-	if r.speaker == nil && unconfirmedMarkers.occursIn(r.lead[:r.predicate.end]) {
+	if r.isUnconfirmed {
 		return qualifier
 	}
 	return ""

@@ -1,12 +1,15 @@
 package extract
 
-import "cmp"
+import (
+	"cmp"
+	"strings"
+)
 
 var (
 	// namesWithArticle take "the" in a sentence.
 	namesWithArticle = newPhraseSet(`
 		sea|gulf|strait|ocean|strip|valley|heights|mountains|islands|river|peninsula|corridor|negev|galilee|danube|dnieper|uae|republic
-		west bank; kurdistan region; port|emirate|embassy|university of; crimean bridge; northern|southern|central|eastern district|province`)
+		west bank; kurdistan region; port|emirate|university of; crimean bridge; northern|southern|central|eastern district|province`)
 	namesWithoutArticle = newPhraseSet(`state`)
 	islandNames         = newPhraseSet(`island(s); mount; river`)
 
@@ -34,66 +37,81 @@ func (l location) formatPhrase() string {
 	return cmp.Or(relationPrepositions[l.relation], preposition) + " " + l.formatName()
 }
 
-// formatWhere returns the prepositional phrase that locates the action, or "".
-func (r *locatedReport) formatWhere(level detail) string {
+// describeSite returns the location that a title names first, or nil, and the text that follows its name.
+func (r *locatedReport) describeSite(level detail) (*location, string) {
+	named := cmp.Or(r.extent, r.locality, r.site)
 	switch {
 	case level == detailNoLocation:
-		return ""
-	case r.locality != "":
-		return "in " + r.formatLocality(level)
-	case r.site == nil:
-		return ""
-	case r.site.relation == relationToward && r.outcome == outcomeIntercepted:
-		return "en route to " + r.site.formatName()
+		return nil, ""
+	case level > detailFull || r.site == nil:
+		return named, ""
+	case named == r.extent:
+		return named, ", including " + r.site.formatName()
+	case named == r.locality && r.site.relation == relationNear:
+		return named, ", " + r.site.formatPhrase()
+	case named == r.locality:
+		return named, ", " + r.site.name
+	case len(r.otherSites) == 1:
+		return named, " and " + r.otherSites[0].formatName()
+	case len(r.otherSites) > 1:
+		return named, " and other areas"
+	case r.hostTown != nil && !strings.Contains(r.site.name, r.hostTown.name):
+		return named, " in " + r.hostTown.name
 	default:
-		return r.site.formatPhrase() + r.formatOtherSites(level)
+		return named, ""
+	}
+}
+
+// formatWhere returns the prepositional phrase that locates the action, or "".
+func (r *locatedReport) formatWhere(level detail) string {
+	switch named, suffix := r.describeSite(level); {
+	case named == nil:
+		return ""
+	case named.relation == relationToward && r.outcome == outcomeIntercepted:
+		return "aimed at " + named.formatName()
+	default:
+		return named.formatPhrase() + suffix
 	}
 }
 
 // formatDirectObject returns the location's name when the location itself was attacked or captured.
 func (r *locatedReport) formatDirectObject(level detail) (string, bool) {
-	switch {
-	case level == detailNoLocation:
+	named, suffix := r.describeSite(level)
+	if named == nil || named.relation != relationOn && named.relation != relationToward {
 		return "", false
-	case r.locality != "":
-		return r.formatLocality(level), r.target.noun == "" && r.outcome != outcomeStrike
-	case r.site == nil:
-		return "", false
-	default:
-		return r.site.formatName() + r.formatOtherSites(level), r.site.relation == relationOn || r.site.relation == relationToward
 	}
-}
-
-func (r *locatedReport) formatLocality(level detail) string {
-	if r.site == nil || level > detailFull {
-		return r.locality
-	}
-	return r.locality + ", " + r.site.name
-}
-
-func (r *locatedReport) formatOtherSites(level detail) string {
-	switch {
-	case len(r.otherSites) == 0 || level > detailFull:
-		return ""
-	case len(r.otherSites) == 1:
-		return " and " + r.otherSites[0].formatName()
-	default:
-		return " and elsewhere"
-	}
-}
-
-func (r *locatedReport) isFacilitySite() bool {
-	return r.site != nil && r.site.scale == scaleFacility
+	return named.formatName() + suffix, true
 }
 
 // formatLocationName returns the event's locationName.
 func (r *locatedReport) formatLocationName() string {
-	switch {
-	case r.locality != "":
-		return r.formatLocality(detailFull)
-	case r.site != nil:
-		return capitalize(r.site.name)
-	default:
-		return ""
+	var names []string
+	for _, named := range []*location{r.locality, r.site} {
+		if named != nil {
+			names = append(names, named.name)
+		}
 	}
+	return capitalize(strings.Join(names, ", "))
+}
+
+// conflictNames complete a title that has neither location nor target, from the topics that the item is listed under.
+var conflictNames = newPhraseTable([]phraseRow[string]{
+	{"the Gaza war", `gaza war; israel hamas war`},
+	{"the Israel–Hezbollah conflict", `israel hezbollah conflict; hezbollah israel conflict; lebanon war`},
+	{"the Iran war", `iran war; twelve day war; iran israel war`},
+	{"the Russia–Ukraine war", `invasion of ukraine; russo ukrainian war`},
+	{"the Red Sea crisis", `red sea crisis`},
+	{"Yemen's civil war", `yemeni civil war`},
+	{"Sudan's civil war", `sudanese civil war`},
+	{"Myanmar's civil war", `myanmar civil war`},
+	{"the Sahel conflict", `sahel; mali war`},
+	{"the Kivu conflict", `kivu conflict`},
+})
+
+// formatConflict returns "in the Gaza war" for the innermost topic that names a conflict, or "".
+func (r *report) formatConflict() string {
+	if conflict, ok := conflictNames.findFirst(tokenizeTopics(r.item.Topics)); ok {
+		return "in " + conflict.value
+	}
+	return ""
 }

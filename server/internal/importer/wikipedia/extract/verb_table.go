@@ -40,18 +40,19 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		launch(es/ed)|conduct(s/ed)|carry|carries|carried|mount(s)|stage(s) … ` + attackNouns + `
 		begin(s)|resume(s/d)|continue(s)|renew(s)|intensifies its|their|a|an? new|ground|air|major? ` + attackNouns + `
 		launch(es/ed)|conduct(s/ed)|begin(s) … ground|military operation(s); is|are|was|were|been launched|fired|conducted
-		is|are|was|were|been carried out; come(s)|came under … attack|fire`},
+		is|are|was|were|been carried out; come(s)|came under … attack|fire; suffer(s) … attack|strike; to be targeting`},
 	{actionOutcome, `
 		kill(s/ed); injure(s/d); wound(s/ed); die(s); dead; execute(s/d); behead(s/ed); destroy(s/ed); damage(s/d)
 		sink(s); sunk; sank; explode(s/d); catch(es)|caught on? fire; set(s) on? fire|ablaze; crash(es/ed); burn(s/ed)
 		cause(s/d)|spark(s)|ignite(s) … fire(s)|damage|explosion(s)|blackout(s)|outage(s)|destruction|injuries|casualties
 		leave(s)|left … dead|injured|wounded|without; fall(s)|fell|land(s/ed) in|on|near|into; impact(s)
-		is|are|were|been reported|heard; occur(s/red); take(s) on water; eliminate(s/d)`},
+		is|are|were|been reported|heard; occur(s/red); take(s) on water; is|are ablaze; eliminate(s/d)`},
 	{actionIntercept, `intercept(s/ed); shoot(s)|shot down; down(s/ed)`},
 	{actionCapture, `
 		re? capture(s/d); recapture(s/d); seize(s/d); retake(s/n); retook; re take(s); overrun(s); liberate(s/d)
 		take(s/n)|took|regain(s/ed)|gain(s/ed)|seize(s/d)|claim(s)|retake(s/n) full|complete|back? control of|over
-		take(s/n)|took the … village(s)|town(s)|city|settlement(s); announce(s)|claim(s)|confirm(s) the? full? capture|recapture|seizure of`},
+		take(s/n)|took over; take(s/n)|took the … village(s)|town(s)|city|cities|settlement(s)
+		 announce(s)|claim(s)|confirm(s) the? full? capture|recapture|seizure of`},
 	{actionAdvance, `advance(s/d); enter(s/ed); encircle(s/d); surround(s); reach(es); push(es) into; cross(es/ed) into; break(s) the|a|through … siege|lines`},
 	{actionClash, `
 		clash(es/ed); fight(s); battle(s); repel(s/led); exchange(s/d) … fire|gunfire|strikes|attacks
@@ -67,5 +68,7 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		release(s/d); return(s/ed); recover(s/ed); retrieve(s/d); discover(s/ed); find(s); identifies; identified; investigate(s)
 		arrest(s/ed); detain(s/ed); charge(s/d); sentence(s/d); convict(s/ed); appoint(s); dismiss(es); resign(s)
 		issue(s/d); publish(es); estimate(s); update(s); document(s/ed); conclude(s); show(s); tell(s); rise(s); risen; increase(s/d)
-		foil(s/ed); thwart(s/ed); test(s/ed); redirect(s/ed); violate(s/d); remain(s); arrive(s/d)`},
+		foil(s/ed); thwart(s/ed); test(s/ed); redirect(s/ed); violate(s/d); remain(s); arrive(s/d)
+		display(s); unveil(s); surrender(s/ed); defect(s/ed); donate(s); transfer(s); supplies; develop(s); recruit(s/ed); designate(s)
+		announce(s)|open(s)|launch(es) an|a? investigation|inquiry|probe; is|are still; report(s/ed) no`},
 })

@@ -1,0 +1,89 @@
+package extract
+
+var (
+	// narrowingMarkers lead from the whole area of an action to one site in it.
+	narrowingMarkers = newPhraseSet(`including; , killing|injuring|wounding|damaging|hitting|with`)
+	// listTails lead from a site to the last name of its list, and listEndings follow that name.
+	listTails   = newPhraseSet(`, ^ ^? ,? and; and`)
+	listEndings = newPhraseSet(`,|in`)
+)
+
+// findExtent returns the area of an action of which site is only one part, as in "strikes across Ukraine kill five,
+// including two in Kyiv". It returns nil when the item names no such area.
+func (r *report) findExtent(site *location, locations []location) *location {
+	for _, area := range locations {
+		if site == nil || area.end > site.start || area.getRank() <= site.getRank() {
+			continue
+		}
+		if area.relation == relationAcross || area.relation != relationIn && area.scale != scaleSea && narrowingMarkers.occursIn(r.lead[area.end:site.start]) ||
+			isInBreakdown(r.lead, site.start) {
+			return &area
+		}
+	}
+	return nil
+}
+
+// listOtherSites returns the locations that are listed alongside site, as opposed to those that contain it.
+func (r *report) listOtherSites(site *location, locations []location) []location {
+	if site == nil {
+		return nil
+	}
+	var others []location
+	isList := false
+	for _, other := range locations {
+		if other.start <= site.start || other.getRank() != site.getRank() || other.name == site.name {
+			continue
+		}
+		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {
+			continue
+		}
+		if isJoined := r.isJoined(*site, other); isJoined || other.relation == site.relation {
+			others, isList = append(others, other), isJoined
+		}
+	}
+	if !isList {
+		return r.listUnlocatedSites(*site)
+	}
+	return others
+}
+
+// casualtyConjunctions join two counts and not two sites.
+var casualtyConjunctions = newPhraseSet(`and injure(s/d)|injuring|wound(s/ed/ing)`)
+
+func (r *report) isJoined(site, other location) bool {
+	between := r.lead[site.end:other.start]
+	return len(conjunctions.findAll(between)) > len(casualtyConjunctions.findAll(between))
+}
+
+// listUnlocatedSites returns the names without coordinates in a list that starts with the town site.
+func (r *report) listUnlocatedSites(site location) []location {
+	tail, ok := listTails.matchAt(r.lead, site.end)
+	if !ok || site.scale != scaleTown {
+		return nil
+	}
+	last := takeName(r.lead[tail.end:])
+	if end := tail.end + len(last); !isSettlementName(last) || end < len(r.lead) && !listEndings.startsAt(r.lead, end) {
+		return nil
+	}
+	var others []location
+	for _, name := range []passage{takeName(r.lead[site.end+1 : tail.end]), last} {
+		if isSettlementName(name) {
+			others = append(others, location{mention: mention{name: name.quote(r.item.Text), scale: scaleTown}})
+		}
+	}
+	return others
+}
+
+// findHostTown returns the town that directly follows the facility site, or nil.
+func (r *report) findHostTown(site *location, locations []location) *location {
+	if site == nil || site.scale != scaleFacility {
+		return nil
+	}
+	marker, ok := containmentMarkers.matchAt(r.lead, site.end)
+	for _, town := range locations {
+		if ok && town.start == marker.end && town.scale == scaleTown {
+			return &town
+		}
+	}
+	return nil
+}
