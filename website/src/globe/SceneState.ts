@@ -1,0 +1,89 @@
+import type { ReportedEvent } from '@/models/api';
+import { getPlaybackPositionMs, isPlaying, type Playback } from '@/models/playback';
+import { buildReplayTimeline, findEntryIndex } from '@/models/replayTimeline';
+
+import { buildEventModel, type EventModel } from './events/eventModel';
+import { type FrontSummary, summarizeFronts } from './events/fronts';
+
+/** An event time at which every animation has ended. */
+export const COMPLETED_TIME_MS = 1e6;
+
+/** What the globe shows at one instant. */
+export interface SceneFrame {
+  mode: 'day' | 'selected' | 'paused' | 'playing';
+  playback: Playback | null;
+  /** The day's events that have coordinates, in time order. */
+  models: EventModel[];
+  fronts: FrontSummary[];
+  /** The event that is framed, highlighted and animated. */
+  focus: EventModel | null;
+  /** The time since the focused event's launch: negative while the camera approaches it. */
+  focusTimeMs: number;
+  /** Beside the focused event, the first shownCount models are drawn. */
+  shownCount: number;
+}
+
+/** The state that the host has sent. */
+export class SceneState {
+  selectedEventId: string | null = null;
+  private events: ReportedEvent[] = [];
+  private models: EventModel[] = [];
+  private modelsById = new Map<string | null, EventModel>();
+  private fronts = summarizeFronts([]);
+  private playback: Playback | null = null;
+  private timeline = buildReplayTimeline([]);
+
+  setEvents(events: ReportedEvent[]): void {
+    this.events = events;
+    this.fronts = summarizeFronts(events);
+    this.models = buildReplayTimeline(events).entries.map(buildEventModel);
+    this.modelsById = new Map(this.models.map((model) => [model.event.id, model]));
+    this.setPlayback(this.playback);
+  }
+
+  setPlayback(playback: Playback | null): void {
+    this.playback = playback;
+    this.timeline = buildReplayTimeline(playback ? this.events : [], playback?.eventId);
+  }
+
+  /** nowMs is a Date.now() value, the clock that the globe shares with its host. */
+  getFrame(nowMs: number): SceneFrame {
+    const replayFrame = this.getReplayFrame(nowMs);
+    const frame = replayFrame ?? this.getDayFrame();
+    const selectedModel = this.modelsById.get(this.selectedEventId);
+    if (!selectedModel || (replayFrame && isPlaying(this.playback))) return frame;
+    return { ...frame, mode: 'selected', focus: selectedModel, focusTimeMs: COMPLETED_TIME_MS };
+  }
+
+  private getDayFrame(): SceneFrame {
+    const { models, fronts, playback } = this;
+    const focusTimeMs = COMPLETED_TIME_MS;
+    return {
+      mode: 'day',
+      playback,
+      models,
+      fronts,
+      focus: null,
+      focusTimeMs,
+      shownCount: models.length,
+    };
+  }
+
+  private getReplayFrame(nowMs: number): SceneFrame | null {
+    const { models, fronts, playback, timeline } = this;
+    if (!playback) return null;
+    const positionMs = Math.min(getPlaybackPositionMs(playback, nowMs), timeline.durationMs);
+    const entry = timeline.entries[findEntryIndex(timeline, positionMs)];
+    const focus = entry && this.modelsById.get(entry.event.id);
+    if (!focus) return null;
+    return {
+      mode: isPlaying(playback) && positionMs < timeline.durationMs ? 'playing' : 'paused',
+      playback,
+      models,
+      fronts,
+      focus,
+      focusTimeMs: positionMs - entry.stageTimesMs.launch,
+      shownCount: playback.eventId === null ? focus.index : models.length,
+    };
+  }
+}

@@ -1,0 +1,128 @@
+import { Camera, Scene, WebGLRenderer } from 'three';
+
+import { mapColors } from '@/constants/theme';
+
+import { createAtmosphereMesh } from '../basemap/atmosphere';
+import { BasemapLayer } from '../basemap/BasemapLayer';
+import type { GlobeCamera } from '../camera/GlobeCamera';
+import type { GlobeView } from '../camera/GlobeView';
+import type { ScreenSize } from '../camera/viewport';
+import { EventLayer } from '../events/EventLayer';
+import type { SceneFrame } from '../SceneState';
+import { LayoutScheduler } from '../symbols/LayoutScheduler';
+import { ProjectileLayer } from '../symbols/ProjectileLayer';
+import { SymbolAtlas } from '../symbols/SymbolAtlas';
+import { SymbolLayer } from '../symbols/SymbolLayer';
+import type { SymbolLayout } from '../symbols/SymbolLayout';
+import { clearTextWidths, loadFonts } from '../symbols/text';
+import { watchContextLoss } from './contextLoss';
+import { SharedUniforms } from './uniforms';
+
+const MAX_PIXEL_RATIO = 3;
+
+interface RendererOptions {
+  /** Aborting it frees the worker and the WebGL context. */
+  signal: AbortSignal;
+  /** Called when the last frame is out of date. */
+  onChange: () => void;
+  onFailure: (reason: string) => void;
+}
+
+/** Owns the canvas and draws the layers. The constructor throws when WebGL 2 is unavailable. */
+export class GlobeRenderer {
+  layout: SymbolLayout | null = null;
+  private readonly renderer = new WebGLRenderer({ depth: false });
+  private readonly uniforms = new SharedUniforms();
+  private readonly atlas = new SymbolAtlas(this.renderer);
+  private readonly events = new EventLayer(this.uniforms);
+  private readonly symbols = new SymbolLayer(this.uniforms, this.atlas);
+  private readonly projectile = new ProjectileLayer(this.uniforms, this.atlas);
+  private readonly layoutScheduler = new LayoutScheduler();
+  private readonly scene = new Scene();
+  /** three.js requires a camera, but the shaders take their projection from the uniforms. */
+  private readonly identityCamera = new Camera();
+  private readonly basemap: BasemapLayer;
+  private drawnView: GlobeView | null = null;
+  private areFontsLoaded = false;
+
+  constructor(private readonly options: RendererOptions) {
+    const { signal, onFailure } = options;
+    this.basemap = new BasemapLayer(this.uniforms, options);
+    this.scene.matrixWorldAutoUpdate = false;
+    this.scene.add(
+      this.basemap.group,
+      createAtmosphereMesh(this.uniforms),
+      this.events.group,
+      this.symbols.mesh,
+      this.projectile.mesh,
+    );
+    this.renderer.sortObjects = false;
+    this.renderer.setClearColor(mapColors.ocean);
+    this.renderer.compile(this.scene, this.identityCamera);
+
+    const redrawSymbols = (): void => this.redrawSymbols();
+    watchContextLoss(this.canvas, { signal, onRestore: redrawSymbols, onFailure });
+    void loadFonts().then(() => {
+      this.areFontsLoaded = true;
+      document.fonts.addEventListener('loadingdone', redrawSymbols, { signal });
+      options.onChange();
+    });
+    signal.addEventListener('abort', () => {
+      this.renderer.dispose();
+      this.renderer.forceContextLoss();
+    });
+  }
+
+  get canvas(): HTMLCanvasElement {
+    return this.renderer.domElement;
+  }
+
+  get canDraw(): boolean {
+    return this.basemap.hasLand && !this.renderer.getContext().isContextLost();
+  }
+
+  /** Draws one frame, and returns whether a transition needs another. */
+  drawFrame(frame: SceneFrame, { view, destination }: GlobeCamera, nowMs: number): boolean {
+    const hasViewChanged = view !== this.drawnView;
+    this.resizeCanvas(view.viewport);
+    this.drawnView = view;
+    this.uniforms.setView(view);
+    this.basemap.setView(view, destination);
+    this.events.applyFrame(frame, nowMs);
+    if (this.areFontsLoaded) this.updateLayout(frame, view, nowMs);
+    this.symbols.advanceAnimation(nowMs, hasViewChanged);
+    this.projectile.applyFrame(frame);
+    this.renderer.render(this.scene, this.identityCamera);
+    return (
+      hasViewChanged ||
+      this.layoutScheduler.isPending ||
+      this.events.isAnimating ||
+      this.symbols.isAnimating
+    );
+  }
+
+  private updateLayout(frame: SceneFrame, view: GlobeView, nowMs: number): void {
+    const input = { frame, view, mapLabels: this.basemap.labels };
+    const layout = this.layoutScheduler.updateLayout(input, nowMs);
+    if (!layout) return;
+    this.layout = layout;
+    this.symbols.setSymbols(layout.symbols, nowMs);
+  }
+
+  private resizeCanvas({ width, height }: ScreenSize): void {
+    const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
+    const drawnSize = this.drawnView?.viewport;
+    const hasSameRatio = pixelRatio === this.renderer.getPixelRatio();
+    if (hasSameRatio && width === drawnSize?.width && height === drawnSize.height) return;
+    this.renderer.setDrawingBufferSize(width, height, pixelRatio);
+    this.uniforms.uPixelRatio.value = pixelRatio;
+    if (!hasSameRatio) this.redrawSymbols();
+  }
+
+  private redrawSymbols(): void {
+    clearTextWidths();
+    this.atlas.clearEntries();
+    this.layoutScheduler.invalidateLayout();
+    this.options.onChange();
+  }
+}
