@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <meta name="color-scheme" content="dark" />
     <!--link-preview-->
     <title>Groundtrack</title>
     <meta
@@ -16,12 +15,14 @@
     <meta property="og:image" content="/social-preview.png" />
     <meta name="twitter:card" content="summary_large_image" />
     <!--/link-preview-->
-    <link rel="icon" href="/favicon.png" />
-    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <!--shared-head-->
     <link rel="preload" href="/days/index.json" as="fetch" crossorigin vite-ignore />
   </head>
   <body>
-    <noscript>Groundtrack needs JavaScript to show its globe and its reports.</noscript>
+    <noscript
+      >Groundtrack needs JavaScript to show its globe and its reports.
+      <a href="/about/" class="text-link">About and privacy</a></noscript
+    >
     <div id="root"></div>
     <script type="module" src="/src/home/main.tsx"></script>
   </body>

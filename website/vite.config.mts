@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { type Connect, defineConfig, type Plugin } from 'vite';
 
+import { createPrerenderPlugin } from './prerenderPlugin.mts';
+
 const API_BASE_URL = process.env.API_BASE_URL || 'http://127.0.0.1:8080';
 
 const resolvePath = (relativePath: string): string => path.join(import.meta.dirname, relativePath);
@@ -22,7 +24,7 @@ const eventPathsPlugin: Plugin = {
 
 export default defineConfig({
   appType: 'mpa',
-  plugins: [eventPathsPlugin],
+  plugins: [eventPathsPlugin, createPrerenderPlugin()],
   resolve: { alias: { '@': resolvePath('../src') } },
   server: { proxy: { '^/(feed$|days/|events/|search/)': API_BASE_URL } },
   build: {

@@ -1,9 +1,11 @@
 /** Derives every icon of the app and the website from assets/mark.svg. */
+import { copyFile } from 'node:fs/promises';
+
 import type { Sharp } from 'sharp';
 
 import { colors } from '@/constants/theme';
 
-import { type IconStyle, renderIcon } from './mark';
+import { type IconStyle, MARK_PATH, renderIcon } from './mark';
 import { renderSocialPreview } from './socialPreview';
 
 /** Android's launcher masks can hide everything outside the central 61% of an adaptive icon. */
@@ -36,6 +38,7 @@ async function generateIcons(): Promise<void> {
     await writePng(await renderIcon(style), outputPath);
   }
   await writePng(await renderSocialPreview(), 'website/public/social-preview.png');
+  await copyFile(MARK_PATH, 'website/public/mark.svg');
 }
 
 void generateIcons();

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-const MARK_PATH = 'assets/mark.svg';
+export const MARK_PATH = 'assets/mark.svg';
 
 export interface IconStyle {
   /** The width and height of the image, in pixels. */

@@ -10,7 +10,7 @@ import {
   SEVERITY_DESCRIPTIONS,
   SEVERITY_LEVELS,
 } from '@/constants/vocabulary';
-import { FRONT_IDS } from '@/models/api';
+import type { FrontId } from '@/models/api';
 
 import { ExternalLink } from '../components/ExternalLink';
 import { FlightFigure } from './FlightFigure';
@@ -56,10 +56,10 @@ export function Fronts(): ReactNode {
         measures reports, not fighting.
       </p>
       <dl className="about-list card">
-        {FRONT_IDS.map((frontId) => (
+        {Object.entries(FRONT_NAMES).map(([frontId, name]) => (
           <div key={frontId} className="front-scope">
-            <dt>{FRONT_NAMES[frontId]}</dt>
-            <dd>{FRONT_SCOPES[frontId]}</dd>
+            <dt>{name}</dt>
+            <dd>{FRONT_SCOPES[frontId as FrontId]}</dd>
           </div>
         ))}
       </dl>

@@ -1,4 +1,0 @@
-import { renderPage } from '../page/renderPage';
-import { AboutPage } from './AboutPage';
-
-renderPage(<AboutPage />);

@@ -1,4 +1,0 @@
-import { renderPage } from '../page/renderPage';
-import { NotFoundPage } from './NotFoundPage';
-
-renderPage(<NotFoundPage />);
