@@ -1,5 +1,5 @@
 events:
-  - id: rs-2024-01-26-marlin-luanda
+  - id: wp-2024-01-27-dfc26954
     theater: red_sea
     occurredAt: 2024-01-26T16:42:00Z
     reportedAt: 2024-01-26T23:59:59Z
@@ -45,6 +45,9 @@ events:
         estimated: true
         side: India
     sources:
+      - outlet: CNN
+        url: https://edition.cnn.com/2024/01/26/middleeast/oil-tanker-fire-houthi-missile-attack-gulf-aden-intl/index.html
+        publishedAt: 2024-01-27T23:59:59Z
       - outlet: NGA report 2024-107
         url: https://msi.nga.mil/Piracy
         publishedAt: 2024-01-26T23:59:59Z

@@ -3,7 +3,7 @@ events:
     theater: red_sea
     occurredAt: 2024-02-06T11:00:00Z
     reportedAt: 2024-02-06T23:59:59Z
-    title: Missile damages the Star Nasia as USS Laboon downs another
+    title: US says it downed one of three missiles fired at the Star Nasia
     summary: >-
       US Central Command said the Houthis fired three ballistic missiles at the bulk carrier. One
       exploded close enough to do minor damage, one fell into the sea, and USS Laboon shot down the

@@ -6,8 +6,8 @@ events:
     reportedAt: 2024-04-13T23:59:59Z
     title: Iran and its allies send hundreds of drones and missiles at Israel
     summary: >-
-      Counting drones and cruise missiles together, 400 to 500 were fired. They came from Iraq,
-      Syria, southern Lebanon and Yemen as well as from Iran itself.
+      Counting drones and cruise missiles together, 400 to 500 were fired. Besides Iran itself, they
+      came from Yemen, Syria, Iraq and southern Lebanon.
     locationName: Israel
     severity: 5
     kind: drone
@@ -20,7 +20,7 @@ events:
       lat: 31.0
       lon: 35.0
       estimated: true
-      description: Israel, the reported target; exact positions not reported
+      description: Israel, the reported target; no hit or position reported
     sources:
       - outlet: ABC News
         url: http://web.archive.org/web/20240609110921/https://abcnews.go.com/International/live-updates/israel-gaza-hamas-war/us-officials-think-there-will-be-400-to-500-drones-missiles-launched-109207939?id=108860743

@@ -6,8 +6,8 @@ events:
     reportedAt: 2024-07-19T23:59:59Z
     title: Houthis claim a drone strike on central Tel Aviv
     summary: >-
-      An attack drone exploded in the city centre, close to the US embassy’s office. The Houthis
-      said it was theirs.
+      An attack drone exploded in the city centre, close to the US embassy. The Houthis said it was
+      theirs.
     locationName: Tel Aviv
     severity: 3
     kind: drone

@@ -29,7 +29,7 @@ events:
     occurredAt: 2024-10-01T12:00:00Z
     timePrecision: day
     reportedAt: 2024-10-01T23:59:59Z
-    title: Israeli airstrike on the Ain al-Hilweh refugee camp in Sidon
+    title: Israel strikes Sidon’s Ain al-Hilweh refugee camp
     summary: >-
       The strike was aimed at Munir al-Maqdah of the Al-Aqsa Martyrs’ Brigades.
     locationName: Sidon
@@ -95,8 +95,8 @@ events:
     reportedAt: 2024-10-01T23:59:59Z
     title: Iran fires a wave of ballistic missiles at Israel
     summary: >-
-      The attack was Iran’s answer to the strike on Hezbollah’s headquarters. Two US destroyers, USS
-      Bulkeley and USS Cole, brought down several of the missiles.
+      The attack was Iran’s answer to the strike on Hezbollah’s headquarters. USS Cole and USS
+      Bulkeley, two US destroyers, brought down several of the missiles.
     locationName: Israel
     severity: 5
     kind: missile

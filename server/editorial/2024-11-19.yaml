@@ -20,7 +20,7 @@ events:
       lat: 52.95
       lon: 33.4
       estimated: true
-      description: Bryansk Oblast, the reported target; exact position not reported
+      description: Bryansk Oblast, the reported target; no hit or position reported
     hardware:
       - type: launcher
         label: ATACMS

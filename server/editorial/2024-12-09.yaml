@@ -6,7 +6,7 @@ events:
     reportedAt: 2024-12-09T23:59:59Z
     title: Arakan Army says it has captured Maungdaw
     summary: >-
-      With the Rakhine State town, the group holds the whole of Myanmar’s border with Bangladesh.
+      The Rakhine State town would give the group the whole of Myanmar’s border with Bangladesh.
     locationName: Maungdaw
     severity: 4
     kind: ground

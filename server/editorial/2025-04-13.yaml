@@ -6,7 +6,8 @@ events:
     reportedAt: 2025-04-13T23:59:59Z
     title: Two Russian Iskander missiles hit the centre of Sumy
     summary: >-
-      The ballistic missiles, armed with cluster munitions, came down on Palm Sunday.
+      The ballistic missiles, armed with cluster munitions, came down on Palm Sunday. Russia’s
+      defence ministry said its target was a military gathering.
     locationName: Sumy
     severity: 3
     kind: missile
@@ -33,6 +34,9 @@ events:
         publishedAt: 2025-04-13T23:59:59Z
       - outlet: BBC News
         url: https://www.bbc.co.uk/news/live/cd02zgrd3nnt
+        publishedAt: 2025-04-13T23:59:59Z
+      - outlet: AP
+        url: https://apnews.com/article/russia-ukraine-war-attack-sumy-trump-c798e420e87f1ef25af4f01f80128aa6
         publishedAt: 2025-04-13T23:59:59Z
     attribution:
       name: Wikipedia contributors

@@ -12,8 +12,8 @@ events:
     severity: 4
     kind: ground
     casualtiesText: >-
-      seize a Malian Armed Forces base near the border with Burkina Faso, killing more than 30
-      Malian troops
+      militants seize a Malian Armed Forces base near the border with Burkina Faso, killing more
+      than 30 Malian troops
     impact:
       lat: 16.73
       lon: -3.007

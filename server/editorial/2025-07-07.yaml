@@ -4,12 +4,12 @@ events:
     occurredAt: 2025-07-07T12:00:00Z
     timePrecision: day
     reportedAt: 2025-07-07T23:59:59Z
-    title: Houthi boats and drones attack the Eternity C, which later sinks
+    title: Houthi boats and drones attack the Eternity C
     summary: >-
       Small craft fired rocket-propelled grenades at the Liberian-flagged ship 51 nautical miles
-      west of Hodeidah. It lost propulsion, and its sinking was reported on 9 July.
+      west of Hodeidah. By the next morning it had lost propulsion.
     locationName: Southern Red Sea
-    severity: 4
+    severity: 3
     kind: naval
     casualtiesText: >-
       At least four people are killed, two people are injured and two other people are missing

@@ -103,7 +103,7 @@ events:
       url: https://droneobservatory.eu
       license: CC BY 4.0
 
-  - id: ii-2025-09-07-al-ruya-tower
+  - id: wp-2025-09-07-1553c2af
     theater: israel_iran
     occurredAt: 2025-09-07T12:00:00Z
     timePrecision: day
@@ -127,7 +127,7 @@ events:
       url: https://en.wikipedia.org/w/index.php?oldid=1310892759
       license: CC BY-SA 4.0
 
-  - id: ii-2025-09-07-northern-gaza
+  - id: wp-2025-09-07-879059d7
     theater: israel_iran
     occurredAt: 2025-09-07T12:00:00Z
     timePrecision: day
@@ -158,7 +158,7 @@ events:
     occurredAt: 2025-09-07T12:00:00Z
     timePrecision: day
     reportedAt: 2025-09-07T23:59:59Z
-    title: Houthi drone hits the passenger hall of Ramon Airport
+    title: Houthi drone hits Ramon Airport’s passenger hall
     summary: >-
       Some of the drones sent by the Houthis were intercepted, but at least one reached the airport
       near Eilat. Flights stopped and the airspace was shut.

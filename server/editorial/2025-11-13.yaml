@@ -4,7 +4,7 @@ events:
     occurredAt: 2025-11-13T12:00:00Z
     timePrecision: day
     reportedAt: 2025-11-13T23:59:59Z
-    title: Ukraine strikes Oryol with Flamingo missiles and drones
+    title: Ukrainian Flamingo missiles and drones reportedly hit Oryol
     summary: >-
       Air defences brought down several of the drones. Flats and cars in the Russian city were
       damaged.

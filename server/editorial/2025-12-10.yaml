@@ -4,7 +4,7 @@ events:
     occurredAt: 2025-12-10T12:00:00Z
     timePrecision: day
     reportedAt: 2025-12-10T23:59:59Z
-    title: M23 takes control of Uvira
+    title: Uvira falls to M23
     summary: >-
       The South Kivu city passed into the hands of the M23 rebels.
     locationName: Uvira

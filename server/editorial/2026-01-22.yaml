@@ -4,9 +4,9 @@ events:
     occurredAt: 2026-01-22T12:00:00Z
     timePrecision: day
     reportedAt: 2026-01-22T23:59:59Z
-    title: Myanmar air force jet strikes a village near Bhamo
+    title: Myanmar’s air force attacks a village in the Bhamo area
     summary: >-
-      A fighter jet attacked the village, which lies in Kachin State.
+      A fighter jet struck the village, which lies in Kachin State.
     locationName: Bhamo
     severity: 3
     kind: airstrike

@@ -1,35 +1,4 @@
 events:
-  - id: ii-2026-03-02-akrotiri
-    theater: israel_iran
-    occurredAt: 2026-03-02T12:00:00Z
-    timePrecision: day
-    reportedAt: 2026-03-02T23:59:59Z
-    title: Cyprus says an Iranian drone hit RAF Akrotiri
-    summary: >-
-      President Nikos Christodoulides confirmed an overnight strike on the British base. A drone
-      alert emptied Paphos airport, and Greece sent two frigates and F-16 jets to the island.
-    locationName: RAF Akrotiri
-    severity: 3
-    kind: drone
-    impact:
-      lat: 34.59
-      lon: 32.988
-      description: RAF Akrotiri, Cyprus
-    sources:
-      - outlet: BBC
-        url: https://www.bbc.com/news/articles/cm2r0q310e3o
-        publishedAt: 2026-03-02T23:59:59Z
-      - outlet: Reuters
-        url: https://www.reuters.com/world/europe/cyprus-airport-evacuated-after-radar-detects-suspect-object-2026-03-02/
-        publishedAt: 2026-03-02T23:59:59Z
-      - outlet: Ekathimerini
-        url: https://www.ekathimerini.com/politics/foreign-policy/1296727/greece-deploys-frigates-and-f-16s-to-cyprus-amid-rising-security-tensions/
-        publishedAt: 2026-03-02T23:59:59Z
-    attribution:
-      name: Wikipedia contributors
-      url: https://en.wikipedia.org/w/index.php?oldid=1365393314
-      license: CC BY-SA 4.0
-
   - id: ii-2026-03-02-f-15e
     theater: israel_iran
     occurredAt: 2026-03-02T12:00:00Z
@@ -166,7 +135,7 @@ events:
     occurredAt: 2026-03-02T12:00:00Z
     timePrecision: day
     reportedAt: 2026-03-02T23:59:59Z
-    title: Ukrainian drones hit an oil terminal in Novorossiysk
+    title: Ukrainian drones reportedly hit a Novorossiysk oil terminal
     summary: >-
       Besides the terminal, four residential buildings in the Russian port were reported damaged.
     locationName: Novorossiysk

@@ -61,11 +61,11 @@ events:
     occurredAt: 2026-12-26T12:00:00Z
     timePrecision: day
     reportedAt: 2026-12-26T23:59:59Z
-    title: Debris from an intercepted Houthi missile falls on Riyadh
+    title: Houthi missile is intercepted, and its debris falls on Riyadh
     summary: >-
-      A Houthi missile was intercepted, and its fragments came down in Riyadh, Saudi Arabia.
+      Fragments came down in the Saudi city after the missile was stopped.
     locationName: Riyadh
-    severity: 3
+    severity: 2
     kind: missile
     casualtiesText: killed two women, an Egyptian and a Syrian, and injures 24 other people
     launch:
@@ -97,7 +97,7 @@ events:
     occurredAt: 2026-12-26T12:00:00Z
     timePrecision: day
     reportedAt: 2026-12-26T23:59:59Z
-    title: Houthi drone hits a school in Taiz
+    title: Houthi drone reportedly hits a school in Taiz
     summary: >-
       A school in the Yemeni city was struck in a Houthi drone attack.
     locationName: Taiz

@@ -30,7 +30,7 @@ events:
       url: https://en.wikipedia.org/w/index.php?oldid=1394004033
       license: CC BY-SA 4.0
 
-  - id: rs-2026-12-28-saudi-drones
+  - id: wp-2026-12-28-eec1df0d
     theater: red_sea
     occurredAt: 2026-12-28T12:00:00Z
     timePrecision: day
@@ -55,7 +55,7 @@ events:
       url: https://en.wikipedia.org/w/index.php?oldid=1393806711
       license: CC BY-SA 4.0
 
-  - id: rs-2026-12-28-taiz
+  - id: wp-2026-12-28-f8a353ed
     theater: red_sea
     occurredAt: 2026-12-28T12:00:00Z
     timePrecision: day
@@ -91,7 +91,7 @@ events:
       The two Sudanese sides fought in and around the town, in Ethiopia’s Amhara Region. The Amhara
       Fano National Movement gave a higher casualty count that has not been verified.
     locationName: Metemma
-    severity: 3
+    severity: 2
     kind: ground
     casualtiesText: At least 23 civilians are killed and 33 others are injured
     impact:

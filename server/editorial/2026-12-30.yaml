@@ -50,7 +50,7 @@ events:
     reportedAt: 2026-12-30T23:59:59Z
     title: Ukraine reports Russian attacks on four cities
     summary: >-
-      Regional officials named Kharkiv, Kryvyi Rih, Kyiv and Odesa, and said their utilities had
+      Regional officials named Kyiv, Kharkiv, Odesa and Kryvyi Rih, and said their utilities had
       been disrupted.
     locationName: Kharkiv
     severity: 4

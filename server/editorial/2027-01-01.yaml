@@ -64,7 +64,7 @@ events:
     occurredAt: 2027-01-01T12:00:00Z
     timePrecision: day
     reportedAt: 2027-01-01T23:59:59Z
-    title: US says it dropped a GBU-43/B MOAB bomb on Iran
+    title: US says it bombed Iran with a GBU-43/B MOAB
     summary: >-
       According to US Central Command, the targets were Iran’s nuclear programme, its military
       leaders and its launch sites.
@@ -90,7 +90,7 @@ events:
       The two countries struck several targets in Tehran. There were also reports of blasts in other
       cities, among them Isfahan, Mashhad and Qazvin.
     locationName: Tehran
-    severity: 5
+    severity: 4
     kind: airstrike
     impact:
       lat: 35.689
@@ -122,11 +122,6 @@ events:
     locationName: Tel Aviv
     severity: 3
     kind: other
-    launch:
-      lat: 34.55
-      lon: 46.717
-      estimated: true
-      description: Launch site not reported; drawn from western Iran
     impact:
       lat: 32.08
       lon: 34.78

@@ -3,8 +3,8 @@ straits:
     status: restricted
     changedAt: 2026-07-12T12:00:00Z
     note: >-
-      Iran declared the strait closed on 12 July 2026, which the US disputes. Ships still try to
-      pass, and attacks on at least eight tankers were reported on 17 December 2026.
+      Iran declared the strait closed on 12 July 2026, which the US disputed. Attacks on at least
+      eight tankers passing through it were reported on 17 December 2026.
     sources:
       - outlet: Al Jazeera and AFP
         url: https://www.aljazeera.com/news/2026/12/17/iran-attacks-most-tankers-in-single-day-since-start-of-war
@@ -20,12 +20,16 @@ straits:
     status: restricted
     changedAt: 2026-07-20T12:00:00Z
     note: >-
-      The Houthis declared a sea blockade of Saudi Arabia on 20 July 2026. On 31 December 2026 the
-      Saudi-led coalition said they were mining the southern Red Sea.
+      The Houthis declared a sea blockade of Saudi Arabia on 20 July 2026, but denied closing the
+      strait. On 31 December 2026 the Saudi-led coalition accused them of mining the southern Red
+      Sea.
     sources:
       - outlet: Reuters
         url: https://www.reuters.com/world/middle-east/saudi-led-coalition-says-yemens-houthis-have-begun-laying-naval-mines-southern-2026-12-31/
         publishedAt: 2026-12-31T23:59:59Z
+      - outlet: DW
+        url: https://www.dw.com/en/yemens-houthis-deny-they-closed-bab-al-mandeb-strait/live-78093040
+        publishedAt: 2026-07-24T23:59:59Z
       - outlet: Al Jazeera
         url: https://www.aljazeera.com/news/2026/7/20/yemens-houthis-declare-naval-blockade-of-saudi-arabia-what-to-know
         publishedAt: 2026-07-20T23:59:59Z
@@ -43,22 +47,10 @@ straits:
 
   - id: turkish_straits
     status: unknown
-    changedAt: 2025-11-28T12:00:00Z
-    note: >-
-      No report gives the state of shipping. The latest, from 28 November 2025, is of explosions on
-      two sanctioned tankers.
-    sources:
-      - outlet: Reuters
-        url: https://www.reuters.com/world/tanker-hit-by-blast-fire-north-turkeys-bosphorus-strait-agency-says-2025-11-28/
-        publishedAt: 2025-11-28T23:59:59Z
+    changedAt: 2024-01-01T00:00:00Z
+    note: No report in the archive gives the state of shipping here.
 
   - id: kerch
     status: unknown
-    changedAt: 2026-11-18T12:00:00Z
-    note: >-
-      No report gives the state of shipping. The latest, from 18 November 2026, is that Russia
-      closed the Crimean Bridge after Ukrainian strikes.
-    sources:
-      - outlet: AP
-        url: https://apnews.com/article/russia-ukraine-war-bridge-crimea-drones-missiles-df4b867cf8f70e88843d8fefea5d643c
-        publishedAt: 2026-11-18T23:59:59Z
+    changedAt: 2024-01-01T00:00:00Z
+    note: No report in the archive gives the state of shipping here.
