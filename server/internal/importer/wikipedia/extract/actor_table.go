@@ -89,7 +89,5 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{newGroup("Congolese army", nil), `fardc; congolese armed? forces|army|military; armed? forces|army of the democratic republic of the congo`},
 
 	// Names that contain an actor's name but refer to something else.
-	{nil, `
-		israeli|russian|ukrainian|syrian|jordanian far|extremist(s)|man|woman|civilian(s)|citizen(s)|national(s)|driver|activist(s)
-		syrian observatory; united kingdom|uk maritime trade; uk maritime; times of israel; south sudan(ese); iran international`},
+	{nil, `syrian observatory; united kingdom|uk maritime trade; uk maritime; times of israel; south sudan(ese); iran international`},
 })

@@ -1,14 +1,18 @@
 package extract
 
+import "strings"
+
 var (
 	// affiliations follow an actor that is not itself acting: "Iran-backed", "Russian-occupied".
 	affiliations = newPhraseSet(`
 		backed|aligned|allied|affiliated|linked|supported|flagged|owned|operated|made|built|supplied|controlled|occupied|held|annexed|based|bound`)
-	oppositions = newPhraseSet(`anti|pro|former`)
+	// privatePersons have a nationality but do not act for their state.
+	privatePersons = newPhraseSet(`national(s) in|,|who|at|near|is; citizen(s)|civilian(s)|man|woman|driver|activist(s)|extremist(s); far right`)
+	oppositions    = newPhraseSet(`anti|pro|former`)
 	// prepositions end the head of a subject, so that "A strike on Israeli troops" has no actor.
-	prepositions = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying`)
+	prepositions = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying; backed|supported by`)
 	// ownForces refer back to the speaker.
-	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; the country 's`)
+	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; air defense(s)|defence(s); the country 's`)
 
 	attacksAfterActor = newPhraseSet(`
 		's? ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + attackNouns + `|` + projectileNouns +
@@ -17,10 +21,14 @@ var (
 		defense|defence|armed|air|special|security? force(s)? troops|soldiers|military|army|militants|fighters|rebels|gunmen|insurgents|jets|warplanes|tanks? ` +
 		`launch(es/ed)|open(s/ed)|fire(s/d)|attack(s/ed)|shell(s/ed)|strike(s)|struck|bomb(s/ed)|raid(s/ed)|storm(s/ed)|ambush(es/ed)|shoot(s)`)
 	agentPrefixes = newPhraseSet(`by|from the|an|a? paramilitary|rebel|islamist|jihadist|militant? group?; by the? … backed|affiliated|linked|aligned`)
-	nonAgentVerbs = newPhraseSet(`used|operated|controlled|owned|held|backed|run|occupied|besieged|led|intercepted|downed|down|repelled|supported|reported|supplied|imposed`)
+	nonAgentVerbs = newPhraseSet(`held|run|down|besieged|intercepted|downed|repelled|captured`)
+	// agentParticiples are the participles before "by" that name an attacker but are not in verbs.
+	agentParticiples = newPhraseSet(`launched|fired|conducted|dropped|planted|caused|committed|perpetrated|claimed`)
+	launcherPrefixes = newPhraseSet(`launched|fired by the?`)
 	// locatives make an actor's name a location: "a rocket from Lebanon strikes".
 	locatives = newPhraseSet(`from|in|on|at|against|over|across|near|into|towards|toward northern|southern|eastern|western|central?`)
 
+	claimedActions = newPhraseSet(`claim(s)|announce(s) a|an? new|military|drone|missile|rocket? ` + attackNouns + `; claim(s) to be`)
 	doubtMarkers   = newPhraseSet(`suspected|alleged|apparent|possible|presumed|likely|purported|allegedly|presumably; believed to be`)
 	disputeMarkers = newPhraseSet(`
 		blame(s)|accuse(s) each other; trade blame; deny|denies|denied any|its|their? responsibility|involvement|carrying|conducting|launching|being|attacking|firing
@@ -30,14 +38,15 @@ var (
 // modifierTerms can stand between an actor and its attack: "Russian overnight ballistic missile strike".
 const modifierTerms = `#|^|and|air|force(s)|military|army|navy|naval|defense|defence|armed|aerial|ground|overnight|retaliatory|targeted|` +
 	`double|tap|ballistic|cruise|hypersonic|guided|glide|cluster|anti|ship|tank|long|range|kamikaze|suicide|car|fpv|sea|shahed|geran|` +
-	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|` +
+	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|reconnaissance|surveillance|` +
 	`militant|rebel|drone|missile|rocket|artillery?`
 
 // listActors returns the actors in tokens that are named in their own right.
 func listActors(tokens passage) []match[*actor] {
 	var named []match[*actor]
 	for _, found := range actors.findAll(tokens) {
-		if found.value != nil && !affiliations.startsAt(tokens, found.end) && !oppositions.endsAt(tokens, found.start) {
+		isQualifier := affiliations.startsAt(tokens, found.end) || privatePersons.startsAt(tokens, found.end) || oppositions.endsAt(tokens, found.start)
+		if found.value != nil && !isQualifier {
 			named = append(named, found)
 		}
 	}
@@ -76,9 +85,15 @@ func (r *report) findAttacker() *actor {
 	if agent := r.findAgent(); agent != nil && r.predicate.value != actionIntercept {
 		return agent
 	}
+	if r.predicate.value == actionCapture && r.predicate.isPassive {
+		return findHeadActor(r.getAgentPhrase())
+	}
 	clause := r.getClause()
+	if prefix, ok := launcherPrefixes.findFirst(clause); ok && actors.startsAt(clause, prefix.end) && !doubtMarkers.occursIn(clause[:prefix.start]) {
+		return findHeadActor(clause[prefix.end:]) // In "American missiles fired by Ukraine", the adjective is the maker.
+	}
 	for _, named := range listActors(clause) {
-		if r.predicate.value == actionIntercept && named.value == r.findAgent() || !isNamedAsAttacker(clause, named) {
+		if r.isDefender(named) || !isNamedAsAttacker(clause, named) {
 			continue
 		}
 		if doubtMarkers.occursIn(clause.slice(named.start-5, named.start)) {
@@ -89,7 +104,15 @@ func (r *report) findAttacker() *actor {
 	if r.predicate.value == actionIntercept {
 		return nil
 	}
+	if claimedActions.occursIn(r.lead[:r.predicate.end]) {
+		return r.speaker
+	}
 	return r.findClaimant()
+}
+
+func (r *report) isDefender(named match[*actor]) bool {
+	isSubject := !r.predicate.isPassive && named.start < len(r.getSubject())
+	return r.predicate.value == actionIntercept && (isSubject || named.value == r.findAgent())
 }
 
 // isNamedAsAttacker accepts "a Russian drone strike", "when Russian forces shell" and "by Russia".
@@ -102,9 +125,17 @@ func isNamedAsAttacker(clause passage, named match[*actor]) bool {
 		if clause[prefix.start].word == "from" {
 			return originPrefixes.endsAt(clause, prefix.start+1) && (!named.value.isState || named.value.territory != nil)
 		}
-		return !nonAgentVerbs.endsAt(clause, prefix.start)
+		return introducesAttacker(clause[:prefix.start])
 	}
 	return !isLocation && attackVerbsAfterActor.startsAt(clause, named.end)
+}
+
+// introducesAttacker reports whether a "by" after tokens names who attacked, as opposed to who owns or defends.
+func introducesAttacker(tokens passage) bool {
+	last := len(tokens) - 1
+	verb, _ := verbs.matchAt(tokens, last)
+	isParticiple := strings.HasSuffix(tokens.at(last).word, "ed") && !tokens.at(last).isCapitalized
+	return !nonAgentVerbs.startsAt(tokens, last) && (!isParticiple || verb.value.isPhysical() || agentParticiples.startsAt(tokens, last))
 }
 
 var (

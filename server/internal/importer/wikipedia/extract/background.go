@@ -14,36 +14,43 @@ const (
 	// scopeAfterAction is scopeSentence once the action has been named. Before that, the marker introduces the action:
 	// "Two people are killed after a drone hits a bus".
 	scopeAfterAction
+	// scopeOtherClause runs to the end of the sentence once the action has been named: any outcome in it is its own.
+	scopeOtherClause
 	// scopeAside runs until the main clause resumes.
 	scopeAside
 )
 
 var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 	{scopeNone, `
-		as well as; such as; as many as; as a result of; known|identified|described as
+		as well as; such as; as many as; as a result of; shortly|just? after|before midnight|dawn|noon; known|identified|described as
 		which also|reportedly? kill(s/ed)|injure(s/d)|wound(s/ed)|damage(s/d)|destroy(s/ed)|hit(s)|struck|cause(s/d)
 		which is|are|was|were all|successfully? intercepted|shot|downed|killed|injured; which targeted
-		which had|has|was|were been? fired|launched; as it|they was|were? attempt(s/ed/ing)|tries|tried|transit(s/ed/ing)|sail(s/ed/ing)`},
+		which had|has|was|were been? fired|launched; as it|they was|were? attempt(s/ed/ing)|tries|tried|transit(s/ed/ing)|sail(s/ed/ing)
+		as … was|were transiting`},
 	{scopeSentence, `
 		in an? apparent? response|retaliation|revenge|reprisal to|for|against; as a? response|retaliation|revenge
 		in a? violation|continuation|breach of; violating; despite; ahead of; as part of; in an? effort|attempt|bid|order to|at
 		bringing|raising|marking|making|prompting|accusing|citing|stating|saying|describing|urging|attributing|contradicting|becoming
 		,|and warning|adding|ending|threatening|calling; triggering|activating|with|triggers air? raid? sirens
 		a|#|several|few? day(s)|hour(s)|week(s)|month(s)|shortly|just after|before; since; aimed at|to; aiming; intending
-		for the first time in; in one? of? the|its|their largest|deadliest|heaviest|biggest|worst|first|most|deepest`},
-	{scopeAfterAction, `
-		after; following; as; amid; amidst; before; where; although; though; due to; because
-		while ^|the|a|an|its|their|another|other; , but ^|the; and also? say(s)|accuse(s)|threaten(s)|warn(s)|vow(s)|blame(s)|urge(s)
+		for the first|second|third|fourth|fifth|# time in #|a|over|days|weeks|months|years
+		to avoid|prevent|deter|counter|protect|defend
+		 in one? of? the|its|their largest|deadliest|heaviest|biggest|worst|first|most|deepest`},
+	{scopeAfterAction, `after; following; as; amid; amidst; before; where; although; though; due to; because`},
+	{scopeOtherClause, `
+		while ^|the|a|an|its|their|another|other; while several|more … attacks|strikes
+		, but ^|the; and also? say(s)|accuse(s)|threaten(s)|warn(s)|vow(s)|blame(s)|urge(s)
 		that the|it|they|officials … say(s)|said|accused|claim(s)`},
 	{scopeAside, `
 		who; whom; whose; which; according to; responsible for; accused|suspected of; involved in
-		that had|took|participated|allegedly|violated; bound for; en route to; heading|headed|traveling|travelling|sailing to|from|for`},
+		that had|took|participated|allegedly|violated|invaded|infiltrated|abducted|kidnapped|held|served|planned
+		bound for; en route to; heading|headed|traveling|travelling|sailing to|from|for`},
 })
 
 var (
-	outcomeMarkers = newPhraseSet(`, reportedly? killing|injuring|wounding`)
+	outcomeMarkers = newPhraseSet(`, reportedly? killing|injuring|wounding; , with explosions reported|heard`)
 	asideEndings   = newPhraseSet(`
-		, in|during|when|by|on|near|at|is|are|was|were|has|have|kill(s/ing)|injuring|wounding|say(s)
+		, in|during|when|by|on|near|at|is|are|was|were|has|have|kill(s/ing)|injuring|wounding|say(s); , including #; in separate strikes|airstrikes
 		in|during a|an israeli|separate|targeted|overnight|early? drone|air|morning? strike|airstrike|raid; is|are killed|injured`)
 	commas = newPhraseSet(`,`)
 )
@@ -54,14 +61,18 @@ func removeBackground(sentence passage) passage {
 	for index := 0; index < len(sentence); {
 		marker, ok := backgroundMarkers.matchAt(sentence, index)
 		switch {
-		case !ok:
+		case isAbbreviationAt(sentence, index):
+			index += abbreviationLength
+		case !ok, sentence[index].isHyphenated:
 			kept = append(kept, sentence[index])
 			index++
 		case marker.value != scopeNone && index == 0:
 			index = len(commas.cutBefore(sentence)) + 1
-		case marker.value == scopeNone, marker.value == scopeAfterAction && !namesAction(kept):
+		case marker.value == scopeNone, (marker.value == scopeAfterAction || marker.value == scopeOtherClause) && !namesAction(kept):
 			kept = append(kept, sentence[index:marker.end]...)
 			index = marker.end
+		case marker.value == scopeOtherClause:
+			return kept
 		case marker.value == scopeAside:
 			index += len(asideEndings.cutBefore(sentence[index:]))
 		default:
@@ -71,9 +82,17 @@ func removeBackground(sentence passage) passage {
 	return kept
 }
 
+// abbreviationLength is the number of tokens in "(RSF)".
+const abbreviationLength = 3
+
+func isAbbreviationAt(sentence passage, index int) bool {
+	return sentence[index].word == "(" && sentence.at(index+1).isCapitalized && sentence.at(index+2).word == ")"
+}
+
 func namesAction(tokens passage) bool {
 	for _, verb := range verbs.findAll(tokens) {
-		if verb.value.isPhysical() && verb.value != actionOutcome {
+		isDeliberate := deliberateOutcomes.startsAt(tokens, verb.start) && !isPassive(tokens, verb) && actors.occursIn(tokens[:verb.start])
+		if verb.value.isPhysical() && (verb.value != actionOutcome || isDeliberate) {
 			return true
 		}
 	}
@@ -81,6 +100,9 @@ func namesAction(tokens passage) bool {
 		return !explosions.startsAt(tokens, found.start)
 	})
 }
+
+// deliberateOutcomes name the action when an actor is their subject.
+var deliberateOutcomes = newPhraseSet(`kill(s); destroy(s/ed)`)
 
 // explosions are an effect, so the action that caused them can still follow.
 var explosions = newPhraseSet(`explosion(s); blast(s)`)

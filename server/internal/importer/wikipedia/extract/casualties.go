@@ -6,22 +6,23 @@ var (
 	casualtyVerbs = newPhraseSet(`
 		kill(s/ed/ing); injure(s/d); injuring; wound(s/ed/ing); dead; die(s/d); death(s); casualties; injuries; fatalities; hospitalized
 		massacre(s/d) at|nearly|over|more|around|#; massacred; execute(s/d); executing; behead(s/ed/ing); assassinate(s/d)
-		assassinating; eliminate(s/d); fatally shot; missing`)
+		assassinating; eliminate(s/d); fatally shot|stabbed; missing`)
 	// trailingVerbs end their clause, so that the victims are named before them.
 	trailingVerbs = newPhraseSet(`dead; die(s/d); death(s); casualties; injuries; fatalities; missing`)
 	// clauseOpeners precede the victims of a passive verb.
-	clauseOpeners = newPhraseSet(`that; say(s); said; reports; claim(s); confirm(s); announce(s); , with|but|while; however ,; when; while; :`)
-	resultVerbs   = newPhraseSet(`leave(s); leaving; left; cause(s/d); causing; result(s/ed/ing) in`)
+	clauseOpeners     = newPhraseSet(`that; say(s); said; reports; claim(s); confirm(s); announce(s); , with|but|while; however ,; when; while; :`)
+	casualtyNegations = newPhraseSet(`no|without immediate|reported|causing? any?; no|not … cause|reports|report of|any?`)
+	resultVerbs       = newPhraseSet(`leave(s); leaving; left; cause(s/d); causing; result(s/ed/ing) in; leading to`)
 	// victimEndings follow the victims of an active verb.
 	victimEndings = newPhraseSet(`
 		in|on|near|across|during|after|when|as|by|from|inside|outside|while|throughout|amid; with a|an|the; but
 		at the|a|an; ,? and? also? damage(s/d)|damaging|destroy(s/ed/ing)|cause(s/d)|causing|setting|sparking|capture(s/d)|capturing|seize|seizing
 		,? and? forces|disrupt(s/ed/ing)|burn(s/ing)|displace(s)|displacing|forcing|hitting|striking|triggering|cutting|knocking; , and the|a|an`)
 	victimDetails  = newPhraseSet(`,? including|mostly|among|most|many|some|all`)
-	reportedSuffix = newPhraseSet(`is|are|were|have been? immediately? reported`)
+	reportedSuffix = newPhraseSet(`is|are|were|have? been? immediately? reported`)
 	furtherCounts  = newPhraseSet(`and|including at? least? another? #`)
 	// danglingEndings are left over when the background that completed them is removed.
-	danglingEndings = newPhraseSet(`,|and; ,? including #; ,? all|most|many|some|# of`)
+	danglingEndings = newPhraseSet(`,|and; and badly|severely|heavily|partially; ,? including #; ,? all|most|many|some|# of`)
 	persons         = newPhraseSet(`#|people|person|others|crew|sailor(s)|civilians|soldiers|several`)
 )
 
@@ -39,14 +40,17 @@ func (r *report) findCasualties() *string {
 func findCasualtyClause(sentence passage) passage {
 	found := slices.DeleteFunc(casualtyVerbs.findAll(sentence), func(verb match[struct{}]) bool {
 		isAdjective := determiners.endsAt(sentence, verb.start) && !trailingVerbs.startsAt(sentence, verb.start)
-		return isAdjective || sentence[verb.start].word == "missing" && !persons.occursIn(sentence[:verb.start])
+		isName := verb.start > 0 && sentence[verb.start].isCapitalized
+		return isAdjective || isName || sentence[verb.start].word == "missing" && !persons.occursIn(sentence[:verb.start])
 	})
 	if len(found) == 0 {
 		return nil
 	}
 	first, last := found[0], found[len(found)-1]
 	start := first.start
-	if followsVictims(sentence, first) {
+	if negation, isNegated := casualtyNegations.matchBefore(sentence, first.start); isNegated {
+		start = negation.start
+	} else if followsVictims(sentence, first) {
 		start = findVictimsStart(sentence[:first.start])
 	}
 	tail := sentence[last.end:]
@@ -91,7 +95,13 @@ func measureClauseTail(rest passage, isPassive bool) int {
 	if isPassive && !victimDetails.startsAt(rest, 0) && rest.at(0).word != "of" {
 		return 0
 	}
-	length := len(victimEndings.cutBefore(rest))
+	length := len(rest)
+	for _, ending := range victimEndings.findAll(rest) {
+		if !rest[ending.start].isHyphenated {
+			length = ending.start
+			break
+		}
+	}
 	// "including two" needs its location to be understood.
 	if casualtyBreakdowns.endsAt(rest, length) {
 		return length + len(commas.cutBefore(rest[length:]))

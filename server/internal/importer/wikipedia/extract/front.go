@@ -35,7 +35,8 @@ var frontKeywords = newPhraseTable([]phraseRow[event.FrontID]{
 })
 
 var (
-	houthiNames = newPhraseSet(`houthi(s); ansar allah`)
+	yemenLocations = newPhraseSet(`in|on|from|across|, yemen`)
+	houthiNames    = newPhraseSet(`houthi(s); ansar allah`)
 
 	// otherConflicts are fought in a front's countries but are not part of that front.
 	otherConflicts = map[event.FrontID]phraseSet{
@@ -60,6 +61,9 @@ func findFront(topics []string, lead passage) event.FrontID {
 	front := findFirstFront(frontTopics, topicTokens)
 	if front == "" {
 		front = findFirstFront(frontKeywords, lead)
+	}
+	if front == event.FrontIsraelIran && yemenLocations.occursIn(lead) {
+		front = event.FrontRedSea
 	}
 	if otherConflicts[front].occursIn(lead) || otherConflicts[front].occursIn(topicTokens) {
 		return ""

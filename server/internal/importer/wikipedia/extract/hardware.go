@@ -54,7 +54,8 @@ func listNamedHardware(sentence passage) []match[event.HardwareType] {
 		if !ok {
 			found, ok = matchShipName(sentence, index)
 		}
-		if ok {
+		isArticle := determiners.startsAt(sentence, index) && !sentence[index].isHyphenated // "An 18-year-old" is not an An-18.
+		if ok && !isArticle {
 			named, index = append(named, found), found.end-1
 		}
 	}

@@ -11,7 +11,8 @@ var (
 	// organization, so they count only when the area follows after a comma.
 	sitePrefixes   = newPhraseSet(`in; near; capture(s/d)|recapture(s/d)|retake(s)|enter(s); control of`)
 	objectPrefixes = newPhraseSet(`strike(s)|airstrike(s)|attack(s)|raid on?; seize(s/d); controlled|held|occupied`)
-	areaPrefixes   = newPhraseSet(`, the?; ,? in the?; , a|the … town|village|city in`)
+	areaPrefixes   = newPhraseSet(`, the?; ,? in|near the?; , a|the … town|village|city in`)
+	secondObjects  = newPhraseSet(`and a|an|the`)
 	nameParticles  = newPhraseSet(`al|el|ad|ar|ash|az|ez|de|du`)
 	nonSettlements = newPhraseSet(`operation|ramadan|eid|christmas|easter|` + weekdayNames + `|` + monthNames)
 )
@@ -39,7 +40,7 @@ func (r *report) liesIn(locality mention, site location) bool {
 	if prefix, ok := settlementPrefixes.matchAt(r.lead, site.end); ok && prefix.end == locality.start {
 		return true
 	}
-	return locality.end <= site.start && locality.scale <= site.scale
+	return locality.end <= site.start && locality.scale <= site.scale && !secondObjects.occursIn(r.lead[locality.end:site.start])
 }
 
 // matchLocality accepts a link whose title states a location, or a name whose context does.

@@ -19,10 +19,11 @@ const (
 // titleScales classify an article by the words of its title, because most geotags have no type and some a wrong one.
 var titleScales = newPhraseTable([]phraseRow[scale]{
 	{scaleNone, `
-		ministry|minister|department|council|government|parliament|assembly|agency|organization|organisation|authority|court|service|staff
+		ministry|minister|council|government|parliament|assembly|agency|organization|organisation|authority|court|service|staff
 		force(s)|navy|army|corps|command|movement|company|corporation|group|broadcasting|office|wildberries|hajj|submarine|highway|route
 		attack(s)|strike(s)|airstrike(s)|massacre|battle|siege|killing|assassination|bombing(s)|explosion(s)|disaster|coup|war|offensive|crisis
-		campaign|lynching|occupation|invasion|incident|shooting|border; embassy of; central bank; middle east; west africa; siberia; european russia`},
+		campaign|lynching|occupation|invasion|incident|shooting|border; embassy|department of; state|defense|treasury|justice|police department
+		 central bank; middle east; west africa; siberia; european russia`},
 	{scaleFacility, `
 		airport|airbase|airfield|base|raf|hospital|plant|station|refinery|terminal|facility|complex|crossing|bridge|causeway|dam|pier|field
 		university|prison|palace|tower|mosque|church|cathedral|hotel|museum|stadium|center|centre|castle|junction|academy|confinement
@@ -32,7 +33,7 @@ var titleScales = newPhraseTable([]phraseRow[scale]{
 	{scaleRegion, `
 		oblast|krai|governorate|province|state|region|republic|voivodeship|okrug|emirate|peninsula|valley|heights|mountains|river|lake
 		darfur|kordofan|kivu|crimea|galilee|negev|kurdistan|donbas|danube|dnieper|asir|gilan|sinai; west bank; gaza strip`},
-	{scaleDistrict, `district|raion|territory|county|township|island(s)|corridor|cercle|chiefdom|area|zone|farms|mount`},
+	{scaleDistrict, `district|department|raion|territory|county|township|island(s)|corridor|cercle|chiefdom|area|zone|farms|mount`},
 })
 
 var geotagScales = map[string]scale{
@@ -61,21 +62,23 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"central Gaza", scaleRegion, "Deir al-Balah"}, `central gaza strip?`},
 	{knownName{"southern Gaza", scaleRegion, "Khan Yunis"}, `south(ern) gaza strip?`},
 	{knownName{"Gaza Strip", scaleRegion, ""}, `gaza strip?`},
-	{knownName{"West Bank", scaleRegion, ""}, `west bank`},
+	{knownName{"West Bank", scaleRegion, ""}, `israel(i)? occupied west bank; west bank`},
 	{knownName{"Golan Heights", scaleRegion, ""}, `golan heights`},
 	{knownName{"Beqaa Valley", scaleRegion, ""}, `beqaa|bekaa valley`},
 	{knownName{"Crimea", scaleRegion, ""}, `crimea`},
-	{knownName{"", scaleRegion, ""}, `north|south|east|west|central darfur; north|south|west kordofan; north|south kivu`},
+	{knownName{"", scaleRegion, ""}, `north|south|east|west|central darfur; north|south|west kordofan; north|south kivu; eastern|western ukraine`},
 
 	{knownName{"Gaza City", scaleTown, ""}, `northern|central|southern? gaza city`},
 	{knownName{"Khan Yunis", scaleTown, ""}, `khan yunis|younis`},
+	{knownName{"Kyiv", scaleTown, ""}, `kyiv; ukrainian capital`},
+	{knownName{"Moscow", scaleTown, ""}, `moscow; russian capital`},
 	{knownName{"Sanaa", scaleTown, ""}, `sanaa|sana'a`},
 	{knownName{"Saint Petersburg", scaleTown, ""}, `saint|st petersburg`},
 	{knownName{"El Fasher", scaleTown, ""}, `el|al fasher|fashir`},
 	{knownName{"", scaleTown, ""}, `
-		kyiv|kharkiv|odesa|kherson|zaporizhzhia|mykolaiv|sumy|kramatorsk|sevastopol|moscow|belgorod; kryvyi rih
-		rafah|jabalia|jenin|nablus|tulkarm|haifa|eilat|beirut|damascus|baghdad|erbil|tehran|isfahan|dubai|doha|riyadh
-		tel aviv; beit lahia|hanoun; deir al balah; bandar abbas; taiz|hodeidah|khartoum|omdurman|bamako|niamey|goma|bukavu; port sudan`},
+		kharkiv|odesa|kherson|zaporizhzhia|mykolaiv|sumy|kramatorsk|sevastopol|belgorod; kryvyi rih
+		rafah|jabalia|jenin|nablus|tulkarm|haifa|eilat|jerusalem|beirut|damascus|baghdad|erbil|tehran|isfahan|mashhad|tabriz|dubai|doha|riyadh
+		tel aviv; beit lahia|hanoun; deir al balah; bandar abbas; taiz|hodeidah|aden|khartoum|omdurman|bamako|niamey|goma|bukavu; port sudan`},
 	{knownName{"Zaporizhzhia Nuclear Power Plant", scaleFacility, ""}, `zaporizhzhia nuclear power? plant`},
 
 	{knownName{"Red Sea", scaleSea, ""}, `red sea`},
@@ -86,7 +89,7 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"Strait of Hormuz", scaleSea, ""}, `strait of hormuz`},
 
 	{knownName{"Lebanon", scaleSmallCountry, ""}, `northern? lebanon`},
-	{knownName{"Israel", scaleSmallCountry, ""}, `israel`},
+	{knownName{"Israel", scaleSmallCountry, ""}, `israel; israeli territory|airspace`},
 	{knownName{"Jordan", scaleSmallCountry, ""}, `jordan`},
 	{knownName{"Kuwait", scaleSmallCountry, ""}, `kuwait`},
 	{knownName{"Bahrain", scaleSmallCountry, ""}, `bahrain`},
@@ -94,6 +97,7 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"Cyprus", scaleSmallCountry, ""}, `cyprus`},
 	{knownName{"UAE", scaleSmallCountry, "United Arab Emirates"}, `united arab emirates; uae`},
 
+	{knownName{"Yemen", scaleCountry, ""}, `houthi controlled|held territory? of? yemen`},
 	{knownName{"DR Congo", scaleCountry, ""}, `democratic republic of the? congo; dr congo; drc`},
 	{knownName{"", scaleCountry, ""}, `
 		ukraine|russia|belarus|poland|romania|moldova|latvia|bulgaria|hungary|slovakia|kazakhstan|azerbaijan|turkey

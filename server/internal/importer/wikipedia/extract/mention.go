@@ -22,6 +22,9 @@ var (
 	// regionSuffixes turn a town's name into the region's: "the Kharkiv and Sumy regions".
 	regionSuffixes = newPhraseSet(`region(s)|oblast(s)|province(s)|governorate(s)|state(s)|emirate`)
 	listSeparators = newPhraseSet(`, and?; and`)
+	// routeSuffixes follow the ends of a route, which are not where it was hit: "the Beirut–Damascus highway".
+	routeSuffixes = newPhraseSet(`^? ^? ^? road|highway|motorway`)
+	pastEvents    = newPhraseSet(`during|on|in the? october 7`)
 	// modifiedNouns follow a name that describes something else: "the Gaza health ministry".
 	modifiedNouns = newPhraseSet(`
 		governor|mayor|police|health|civil|war|ceasefire|brigade|battalion|division|commander|resident(s)|official(s)|government|fleet|border
@@ -39,6 +42,9 @@ func (r *report) listMentions() []mention {
 		}
 		index = found.end
 		if found.scale != scaleNone && !affiliations.startsAt(r.lead, found.end) && !r.isModifier(found) {
+			if found.scale == scaleTown && settlementPrefixes.startsAt(r.lead, found.end) {
+				found.scale, found.isScaleKnown = scaleRegion, true // In "the Donetsk village of", the name is the region's.
+			}
 			found.relation = r.findRelation(found)
 			if (found.relation == relationOn || found.relation == relationNear) && r.isContainer(found, mentions) {
 				found.relation = relationIn
@@ -52,7 +58,7 @@ func (r *report) listMentions() []mention {
 
 func (r *report) isModifier(found mention) bool {
 	ownsShip := r.target.class == targetShip && found.scale > scaleSea && r.lead.at(found.end).word == "'s"
-	return ownsShip || found.scale > scaleTown && modifiedNouns.startsAt(r.lead, found.end)
+	return ownsShip || routeSuffixes.startsAt(r.lead, found.end) || pastEvents.startsAt(r.lead, found.end) || found.scale > scaleTown && modifiedNouns.startsAt(r.lead, found.end)
 }
 
 // isContainer reports whether found only says where a smaller location lies: "Walikale, North Kivu",
@@ -70,11 +76,11 @@ func (r *report) matchMention(index int) (mention, bool) {
 	if !isKnown && !isLinked {
 		return r.matchRegionName(index)
 	}
-	if !isKnown || isLinked && (linked.end > known.end || known.value.scale == scaleTown && linked.isScaleKnown) {
+	if !isKnown || isLinked && (linked.end > known.end || known.value.scale == scaleTown && linked.scale != scaleTown) {
 		return linked, isLinked
 	}
 	name := cmp.Or(known.value.name, r.lead[index:known.end].quote(r.item.Text))
-	found := mention{start: index, end: known.end, title: cmp.Or(known.value.title, name), name: name, scale: known.value.scale, isScaleKnown: true}
+	found := mention{start: index, end: known.end, title: cmp.Or(known.value.title, capitalize(name)), name: name, scale: known.value.scale, isScaleKnown: true}
 	if r.lead.at(known.end).isCapitalized && !regionSuffixes.startsAt(r.lead, known.end) {
 		found.scale = scaleNone // The start of a longer name, such as "Gaza Humanitarian Foundation".
 	}
@@ -141,7 +147,11 @@ func classifyTitle(name string) (scale, bool) {
 	if startsWithDigit(name) {
 		return scaleNone, true
 	}
-	words := titleScales.findAll(tokenize(name))
+	tokens := tokenize(name)
+	if known, ok := knownNames.matchAt(tokens, 0); ok && known.end == len(tokens) && known.value.scale == scaleTown {
+		return scaleTown, true
+	}
+	words := titleScales.findAll(tokens)
 	if len(words) == 0 {
 		return scaleTown, false
 	}

@@ -44,6 +44,7 @@ var (
 	shootdownWords  = newPhraseSet(`shoot(s/ing)|shot down; downs; downing; is|are|was|were|has|have|had|it|they downed`)
 	crashVerbs      = newPhraseSet(`crash(es/ed)`)
 	debrisWords     = newPhraseSet(`debris|fragments|shrapnel from|of; falling … debris|fragments|shrapnel; missile|drone|rocket debris|fragments`)
+	partialCounts   = newPhraseSet(`several|some|most|many of the|them; # out? of the? #`)
 	strikeNouns     = newPhraseSet(`strike(s)`)
 	uncrewedMarkers = newPhraseSet(`drone(s); unmanned; uncrewed; uav(s); missile(s)`)
 )
@@ -75,11 +76,11 @@ func (r *report) classifyOutcome() outcome {
 		return outcomeCaptured
 	case action == actionAdvance:
 		return outcomeAdvance
-	case r.weapon.noun == "clashes":
+	case r.weapon == clashes:
 		return outcomeClash
 	case len(r.findDownedAircraft()) > 0:
 		return outcomeAircraftDowned
-	case r.target.class == targetShip && sinkingWords.occursIn(r.body):
+	case r.target.class == targetShip && r.reportsSinking():
 		return outcomeShipSunk
 	case r.weapon.projectile != "" && debrisWords.occursIn(r.lead[:r.predicate.end+len(commas.cutBefore(r.getObject()))]):
 		return outcomeDebris
@@ -94,6 +95,12 @@ func (r *report) classifyOutcome() outcome {
 	}
 }
 
+var sinkingRisks = newPhraseSet(`risk|danger of sinking; to|could|may|might|will|would|not sink`)
+
+func (r *report) reportsSinking() bool {
+	return sinkingWords.occursIn(r.body) && !sinkingRisks.occursIn(r.body)
+}
+
 // reportsHit reports whether any sentence states damage or casualties without negating them.
 func (r *report) reportsHit() bool {
 	return r.predicate.value == actionOutcome || slices.ContainsFunc(r.sentences, func(sentence passage) bool {
@@ -101,10 +108,14 @@ func (r *report) reportsHit() bool {
 	})
 }
 
-// reportsInterception reports whether a projectile that the lead sentence only launches was then intercepted.
+// reportsInterception reports whether all of what the lead sentence only launches was intercepted.
 func (r *report) reportsInterception() bool {
-	return !strikeNouns.occursIn(r.lead) && slices.ContainsFunc(r.sentences, func(sentence passage) bool {
-		return interceptionWords.occursIn(negations.cutBefore(sentence))
+	sentences := r.sentences
+	if !launchVerbs.occursIn(r.lead) || strikeNouns.occursIn(r.lead) {
+		sentences = sentences[:1]
+	}
+	return slices.ContainsFunc(sentences, func(sentence passage) bool {
+		return interceptionWords.occursIn(negations.cutBefore(sentence)) && !partialCounts.occursIn(sentence)
 	})
 }
 

@@ -28,7 +28,9 @@ var (
 		strike(s); airstrikes; attack(s); bomb(s); shell(s); target(s/ed); raid(s); storm; ambush(es); assault(s); massacre(s)
 		torpedo; pound(s); sabotage; damage; wounds; crash; impact; advance(d); capture; clash(es); fight; battle(s); down(ed); reach`)
 	nounPrefixes = newPhraseSet(`a|an|the|of|in|on|by|from|with|its|their|'s|several|multiple|separate|overnight|heavy|#`)
-	nounSuffixes = newPhraseSet(`on|in|against|by|across|at|near|from|of|that|between|over|to|throughout|during|,|is|are|was|were|has|have|had`)
+	nounSuffixes = newPhraseSet(`
+		on|in|against|by|across|at|near|from|of|that|between|over|to|throughout|during|,|is|are|was|were|has|have|had
+		and gunfire|shelling|artillery|drone|missile|rocket|airstrikes`)
 	// verbPhrases are verbs even though a noun suffix follows.
 	verbPhrases  = newPhraseSet(`forces|troops|rebels|fighters|militants|tanks|m23|army advance(s)|clash|strike(s)`)
 	adverbs      = newPhraseSet(`reportedly|allegedly|also|overnight|today|again|later`)
@@ -54,7 +56,8 @@ func findPredicate(lead passage) (predicate, bool) {
 		case !ok, isNoun(lead, verb):
 			continue
 		case verb.value == actionReport:
-			subjectStart, index = verb.end, verb.end-1
+			subjectStart = skipComplementizer(lead, verb.end)
+			index = subjectStart - 1
 		case verb.value == actionNone, infinitiveMarkers.endsAt(lead, index) && !factualInfinitives.endsAt(lead, index):
 			return predicate{}, false
 		default:
@@ -62,6 +65,15 @@ func findPredicate(lead passage) (predicate, bool) {
 		}
 	}
 	return findReportedAction(lead, subjectStart, true)
+}
+
+var complementizers = newPhraseSet(`that; on x|telegram that; in a statement that`)
+
+func skipComplementizer(lead passage, index int) int {
+	if found, ok := complementizers.matchAt(lead, index); ok {
+		return found.end
+	}
+	return index
 }
 
 func isPassive(lead passage, verb match[action]) bool {
@@ -82,7 +94,7 @@ var reportedActions = newPhraseTable([]phraseRow[action]{
 func findReportedAction(lead passage, subjectStart int, isComplete bool) (predicate, bool) {
 	const maxObjectLength = 7
 	object, ok := reportedActions.findFrom(lead.slice(0, subjectStart+maxObjectLength), subjectStart)
-	if !ok || !isComplete || subjectStart == 0 || object.value == actionNone {
+	if !ok || !isComplete || subjectStart == 0 || complementizers.endsAt(lead, subjectStart) || object.value == actionNone {
 		return predicate{}, false
 	}
 	return predicate{match: object, subjectStart: subjectStart, isPassive: true}, true

@@ -26,13 +26,14 @@ var relationMarkers = newPhraseTable([]phraseRow[relation]{
 		on; upon; against; strike(s); struck; striking; hit(s/ting); attack(s/ed/ing); target(s/ed/ing); bomb(s/ed); bombard(s/ed); shell(s/ed)
 		raid(s/ed); storm(s/ed); invade(s/d); besiege(s); pound(s); destroy(s/ed/ing); damage(s/d); damaging; damage to; enter(s/ed/ing)
 		capture(s/d); capturing; recapture(s/d); recapturing; seize(s/d); seizing; retake(s/n); take(s/n); took; liberate(s/d); overrun(s)
-		reach(es/ed); encircle(s/d); surround(s); control of|over; capture|recapture|seizure|shelling|bombing|bombardment|siege|invasion of`},
+		reach(es/ed); encircle(s/d); surround(s); control of|over; take(s/n)|took over
+		 capture|recapture|seizure|shelling|bombing|bombardment|siege|invasion of`},
 	{relationIn, `in and around`},
 	{relationAcross, `across; throughout`},
 	{relationOver, `over; above`},
 	{relationNear, `
 		near; outside of?; around; close|next|adjacent to; ` + compassPoints + `|outskirts|vicinity|surroundings of; km|kilometers|kilometres|miles|mi|nmi from|of
-		road|highway|route between|linking|connecting`},
+		road|highway|route|bridge between|linking|connecting`},
 	{relationOff, `off; coast of`},
 	{relationToward, `toward(s); advance(s/d)|advancing on; approaching; direction of; intended for`},
 	{relationFrom, `from inside|within?; launched|fired by … forces|militants|rebels|militias in`},

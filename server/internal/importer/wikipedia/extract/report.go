@@ -33,8 +33,9 @@ const (
 var (
 	followUpMarkers = newPhraseSet(`
 		death|casualty toll; number of … killed|deaths|dead|casualties … rise(s)|increase(s)|reach(es)|surpass(es); yesterday
-		previous day|week|month; day before; days|weeks|months|years|week|month|year ago|earlier|prior; last|this week|month|year|weekend
-		last spring|summer|autumn|winter; during the conflict|war; during ` + monthNames + `; in|over # days|weeks|months|years; past 72|96 hours
+		previous day|week|month; day before; day(s)|week(s)|month(s)|year(s) ago|earlier|prior; last|this week|month|year|weekend
+		last spring|summer|autumn|winter; during the conflict|war; say(s) that? the strike(s)|airstrike(s)|attack(s) targeted|was|were|hit
+		 during ` + monthNames + `; in|over # days|weeks|months|years; past 72|96 hours
 		past|last #|few|several? days|week(s)|month(s)|year(s); over|on|during the? weekend; recent; previously hit|struck|damaged
 		in|on|between|from|last early|late|mid? #? ` + monthNames + `; in|during 2022|2023|2024|2025|2026|2027|2028|2029
 		of|from his|her|their? injuries|wounds; body|bodies|remains … found|recovered`)
@@ -44,15 +45,15 @@ var (
 	// nonCombatMarkers rule out an attack even when the sentence names a weapon.
 	nonCombatMarkers = newPhraseSet(`
 		accident; malfunction; misfire; technical|mechanical failure|fault|issue(s); exercise(s); drill(s); by suicide; unknown causes
-		unexploded; controlled detonation; airdrop(s/ped); espionage; spying; cyberattack(s); cyber; hackers`)
+		unexploded; recruited by; controlled detonation; airdrop(s/ped); espionage; spying; cyberattack(s); cyber; hackers`)
 	// civilCauses rule out an attack unless the sentence names a weapon before them.
 	civilCauses = newPhraseSet(`
 		malnutrition; starvation; famine; hunger; hypothermia; cholera; stampede; crowd crush; flood(s/ing); landslide; earthquake
 		custody; protest(s); protesters; demonstrators`)
 	// capturedObjects are people and equipment, whose capture changes no territory.
 	capturedObjects = newPhraseSet(`
-		soldier(s)|servicemen|troops|prisoner(s)|fighter(s)|militant(s)|member(s)|people|men|nationals|citizens|commander|leader|mercenaries
-		vehicle(s)|weapons|equipment|shipment|missile(s)|drone(s)|assets|power`)
+		hostage(s)|soldier(s)|servicemen|troops|prisoner(s)|fighter(s)|militant(s)|member(s)|people|men|nationals|citizens|commander|leader|mercenaries
+		vehicle(s)|weapons|equipment|shipment|missile(s)|drone(s)|assets|power|command|coordination|leadership`)
 	combatants = newPhraseSet(`
 		gunman|gunmen|militant(s)|insurgent(s)|rebel(s)|jihadist(s)|fighters|militia(s)|militiamen|assailant(s)|attacker(s)|settler(s)
 		troops|soldier(s)|tank(s)|sniper(s)|terrorists|paramilitaries|mercenaries|police; armed men|group(s); special|security|ground forces`)
@@ -94,18 +95,37 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 	if r.isDeathNotice() {
 		return nil, SkipFollowUp
 	}
+	if r.isUnspecific() {
+		return nil, SkipUnspecific
+	}
 	return r, NotSkipped
 }
 
 func isNonCombat(lead passage) bool {
 	cause, hasCivilCause := civilCauses.findFirst(lead)
-	return nonCombatMarkers.occursIn(lead) || hasCivilCause && !weapons.occursIn(lead[:cause.start])
+	used, hasWeapon := weapons.findFirst(lead[:cause.start])
+	return nonCombatMarkers.occursIn(lead) || hasCivilCause && (!hasWeapon || used.value == clashes)
 }
 
 // isDeathNotice reports whether the item announces a death without weapon or location, which can be months old.
 func (r *report) isDeathNotice() bool {
 	return casualtyVerbs.startsAt(r.lead, r.predicate.start) && !weapons.occursIn(r.getClause()) &&
 		!locationPhrases.occursIn(r.getClause())
+}
+
+// isUnspecific reports whether the action has neither location nor target. Most misread items are of this kind.
+func (r *report) isUnspecific() bool {
+	if len(r.candidates) > 0 || r.findLocality(nil) != nil {
+		return false
+	}
+	switch r.predicate.value {
+	case actionIntercept:
+		return false
+	case actionAdvance:
+		return true
+	default:
+		return r.target.class == targetNone
+	}
 }
 
 // isStatistic tells a running total from a new action that sets a record, "the largest since the start of the war".
@@ -125,11 +145,11 @@ func (r *report) hasMilitaryCause() bool {
 		}
 		return weapons.occursIn(r.getClause()) || r.attacker != nil || hasArmedAgent || namesAction(r.getObject())
 	case actionIntercept:
-		return weapons.occursIn(r.getClause()) || crewedAircraft.occursIn(r.getClause())
+		return weapons.occursIn(r.getClause()) || len(r.findDownedAircraft()) > 0
 	case actionCapture:
 		return (r.attacker != nil || hasArmedAgent) && !capturedObjects.occursIn(r.getPatientPhrase())
 	case actionAdvance:
-		return hasArmedAgent && !r.predicate.isPassive
+		return hasArmedAgent && r.attacker != nil && !r.predicate.isPassive
 	default:
 		return true
 	}

@@ -3,6 +3,7 @@ package extract
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"groundtrack/server/internal/event"
 )
@@ -11,7 +12,7 @@ const (
 	nationwideMissileCount = 50
 	// nationwideDroneCount drones aimed at a country as a whole describe a nationwide attack.
 	nationwideDroneCount = 100
-	siteModifiers        = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|energy|power|nuclear|major|more?`
+	siteModifiers        = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|gas|data|energy|power|nuclear|major|more?`
 )
 
 var (
@@ -21,10 +22,11 @@ var (
 	massAttacks       = newPhraseSet(`massive|largest|large … drone|missile|air|aerial attack|strike(s)|barrage`)
 	severalSites      = newPhraseSet(`
 		several|multiple|various|numerous|#|many of? other|different|separate? ` + siteModifiers + ` ` + siteModifiers + ` ` +
-		`cities|towns|villages|settlements|regions|oblasts|provinces|governorates|areas|locations|sites|targets|bases|ports|airports|airfields|airbases|refineries|facilities|stations|plants
+		`cities|towns|villages|settlements|regions|oblasts|provinces|governorates|areas|locations|sites|targets|bases|ports|airports|airfields|airbases|refineries|facilities|stations|plants|schools|hospitals|markets|camps
 		separate israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
-	villageMarkers = newPhraseSet(`village(s); settlement(s); hamlet(s); area; base; camp; neighborhood|neighbourhood`)
-	townMarkers    = newPhraseSet(`town(s); city; cities; capital`)
+	inclusionMarkers = newPhraseSet(`including`)
+	villageMarkers   = newPhraseSet(`village(s); settlement(s); hamlet(s); area; base; camp; neighborhood|neighbourhood`)
+	townMarkers      = newPhraseSet(`town(s); city; cities; capital`)
 	// smallArms are the weapon nouns of an attack on people, not on the town where it happens.
 	smallArms = newPhraseSet(`shooting(s); gunfire; shootout; stabbing; ramming; knife; ambush(es); mine; bomb attack`)
 )
@@ -73,8 +75,9 @@ func (r *locatedReport) hasSeveralSites() bool {
 	isAcrossArea := slices.ContainsFunc(r.candidates, func(found mention) bool {
 		return found.relation == relationAcross && found.scale > scaleTown
 	})
-	isBreakdown := r.extent != nil && isInBreakdown(r.lead, r.site.start)
-	return isAcrossArea || isBreakdown || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
+	isOneOfSeveral := r.extent != nil && inclusionMarkers.occursIn(r.lead[r.extent.end:r.site.start])
+	isPluralSettlement := r.target.class == targetSettlement && strings.HasSuffix(r.target.noun, "s")
+	return isAcrossArea || isOneOfSeveral || isPluralSettlement || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
 }
 
 func (r *locatedReport) isTownCaptured() bool {

@@ -1,5 +1,7 @@
 package extract
 
+import "strings"
+
 var (
 	// narrowingMarkers lead from the whole area of an action to one site in it.
 	narrowingMarkers = newPhraseSet(`including; , killing|injuring|wounding|damaging|hitting|with`)
@@ -31,7 +33,7 @@ func (r *report) listOtherSites(site *location, locations []location) []location
 	var others []location
 	isList := false
 	for _, other := range locations {
-		if other.start <= site.start || other.getRank() != site.getRank() || other.name == site.name {
+		if other.start <= site.start || other.getRank() != site.getRank() || strings.Contains(site.name, other.name) || strings.Contains(other.name, site.name) {
 			continue
 		}
 		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {
@@ -82,6 +84,7 @@ func (r *report) findHostTown(site *location, locations []location) *location {
 	marker, ok := containmentMarkers.matchAt(r.lead, site.end)
 	for _, town := range locations {
 		if ok && town.start == marker.end && town.scale == scaleTown {
+			town.relation = relationIn
 			return &town
 		}
 	}

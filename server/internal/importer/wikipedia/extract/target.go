@@ -1,10 +1,14 @@
 package extract
 
-import "strings"
+import (
+	"cmp"
+	"strings"
+)
 
 type targetClass int
 
 const (
+	// targetNone is a target that the item does not describe.
 	targetNone targetClass = iota
 	// targetLocal is a vehicle, a field position or a few people.
 	targetLocal
@@ -25,7 +29,7 @@ const shipNouns = `ship(s)|vessel(s)|tanker(s)|supertanker|warship(s)|frigate|co
 
 var targets = newPhraseTable([]phraseRow[targetClass]{
 	{targetShip, `oil|cargo|container|commercial|merchant|patrol|landing|lng|chemical|fishing|civilian|naval|spy? ` + shipNouns + `
-		bulk|aircraft|lng|gas carrier(s); patrol|fishing|missile? boat(s)`},
+		bulk|aircraft|drone|lng|gas carrier(s); patrol|fishing|missile? boat(s); uss|hms ^ ^? ^? ^?`},
 	{targetFacility, `
 		oil|gas|fuel|ammunition|weapons|arms|grain|munitions? refinery|refineries|depot(s)|terminal(s)|pipeline|warehouse(s)
 		oil|gas field(s)|platform(s); oilfield; fuel|oil tank(s); substation(s); power|energy grid; dam; bridge(s); port(s)
@@ -38,12 +42,14 @@ var targets = newPhraseTable([]phraseRow[targetClass]{
 		mosque; church; monastery; cathedral; synagogue; hotel; restaurant; cafe|café; prison; embassy; consulate; shelter(s); gold|coal mine
 		refugee|displacement|tent|military|army|training? camp(s); tent encampment; aid distribution? site(s)|center(s)|centre(s)|point
 		data|health|medical|detention|logistics|training|research|control|vaccination center(s)|centre(s); border crossing
-		seaport; sports hall|complex; stadium; industrial|business park|zone|area; training ground; nursing home; orphanage; bakery; store; museum`},
+		seaport; sports hall|complex; stadium; industrial|business park|zone|area; training ground; nursing home; orphanage; bakery; store; museum
+		fertilizer|cement|aluminium|manufacturing? plant(s); markets; shop(s); residence(s); critical infrastructure; radar(s); logistics hub(s)`},
 	{targetSettlement, `village(s); town(s); cities; settlement(s)`},
 	{targetLocal, `
-		aid|military|humanitarian|army|fuel? convoy; police|military|civilian? vehicle(s); car(s); motorcycle; truck(s); bus; minibus; van
+		aid|military|humanitarian|army|fuel? convoy; police|military|civilian? vehicle(s); car(s); motorcycle; truck(s); bus(es); minibus; van
 		ambulance(s); passenger|freight? train; tent(s); checkpoint(s); military|army? outpost(s)|position(s)|post(s); patrol; tunnel(s)
-		funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s)|systems; missile launch? sites; military? targets`},
+		funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s)|systems; missile launch? sites`},
+	{targetNone, `military? targets`},
 })
 
 var (
@@ -57,27 +63,43 @@ var (
 	// compoundHeads follow a target noun that only modifies another noun or introduces a name: "port city", "town of".
 	compoundHeads = newPhraseSet(`city|town|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
 	// casualtyBreakdowns name a target that belongs to only a part of the action.
-	casualtyBreakdowns = newPhraseSet(`including at? least? #`)
+	casualtyBreakdowns = newPhraseSet(`including at? least? #|victims`)
 	// platformMarkers precede a ship that fired.
 	platformMarkers = newPhraseSet(`from; by`)
 	ownerSuffixes   = newPhraseSet(`'s; defense|defence|armed|air? force(s); navy|naval|army|military`)
 	// vagueTargets say nothing in a title without their owner.
-	vagueTargets = newPhraseSet(`targets; position(s); post(s); headquarters`)
+	vagueTargets = newPhraseSet(`targets; position(s); post(s); headquarters; cities`)
 )
 
 // findTarget returns the object of the attack, or the subject of a passive predicate.
 func (r *report) findTarget() target {
 	clause := r.getClause()
+	var fallback target
 	for _, found := range targets.findAll(clause) {
-		if startsLongerPhrase(clause, found) || isInBreakdown(clause, found.start) {
+		if startsLongerPhrase(clause, found) || isInBreakdown(clause, found.start) || r.isPredicate(found.start) {
 			continue
 		}
-		if r.isTargeted(found.start) || found.value == targetShip && !r.isPlatform(found.start) {
-			noun := strings.ToLower(clause[found.start:found.end].quote(r.item.Text))
-			return target{class: found.value, noun: strings.Replace(noun, "lng", "LNG", 1), owner: findAdjacentOwner(clause, found.start)}
+		if !r.isTargeted(found.start) && (found.value != targetShip || !r.isAttackedShip(found.start)) {
+			continue
 		}
+		described := target{class: found.value, noun: r.formatTargetNoun(clause[found.start:found.end]), owner: findAdjacentOwner(clause, found.start)}
+		if described.class == targetSettlement {
+			described.owner = nil
+		}
+		if described.class != targetNone {
+			return described
+		}
+		fallback = cmp.Or(fallback, described)
 	}
-	return target{}
+	return fallback
+}
+
+func (r *report) formatTargetNoun(words passage) string {
+	noun := words.quote(r.item.Text)
+	if shipPrefixes.startsAt(words, 0) {
+		return noun
+	}
+	return strings.Replace(strings.ToLower(noun), "lng", "LNG", 1)
 }
 
 // startsLongerPhrase is true for "town of Bara", "Port Sudan" and "bus driver".
@@ -92,10 +114,13 @@ func isInBreakdown(clause passage, index int) bool {
 	return len(breakdowns) > 0 && !commas.occursIn(clause[breakdowns[len(breakdowns)-1].end:index])
 }
 
-// isPlatform reports whether the ship at clauseIndex fired or defended, as opposed to being attacked.
-func (r *report) isPlatform(clauseIndex int) bool {
-	isAgent := !r.predicate.isPassive && clauseIndex < len(r.getSubject())
-	return isAgent || platformMarkers.occursIn(r.getClause().slice(clauseIndex-maxNameLength, clauseIndex))
+// isAttackedShip reports whether the ship at clauseIndex neither fired nor is only a detail of the outcome.
+func (r *report) isAttackedShip(clauseIndex int) bool {
+	before := r.getClause()[:clauseIndex]
+	if clauseIndex < len(r.getSubject()) {
+		return r.predicate.isPassive
+	}
+	return !platformMarkers.occursIn(before.slice(clauseIndex-maxNameLength, clauseIndex)) && !narrowingMarkers.occursIn(before)
 }
 
 func findAdjacentOwner(clause passage, index int) *actor {

@@ -18,6 +18,8 @@ const (
 	detailFull detail = iota
 	detailOneLocation
 	detailNoTarget
+	// detailHostTown replaces a facility with its town.
+	detailHostTown
 	detailNoLocation
 )
 
@@ -63,7 +65,8 @@ func (r *locatedReport) formatStrike(level detail) string {
 		noun += "s"
 	}
 	object, where := r.formatStrikeObject(selectPreposition(noun), level)
-	if object == "" && where == "" && level < detailNoLocation {
+	namesBothSides := r.speaker != nil && r.attacker != nil && !r.isOwnClaim()
+	if object == "" && where == "" && !namesBothSides && level < detailNoLocation {
 		where = r.formatConflict()
 	}
 	if r.isOwnClaim() {
@@ -143,13 +146,15 @@ func (r *locatedReport) formatInterception(level detail) string {
 	return r.attributeClause(joinWords(defender.formatClause(joinWords(r.formatQualifier("reportedly"), verb)), projectiles, where))
 }
 
+var interceptorPrefixes = newPhraseSet(`surface to air; interceptor`)
+
 // formatProjectiles returns "drone", "missiles" or "missiles and drones".
 func (r *locatedReport) formatProjectiles() string {
 	clause := r.getClause()
 	var first match[weapon]
 	for _, used := range r.listUsedWeapons() {
 		switch {
-		case used.value.projectile == "":
+		case used.value.projectile == "", interceptorPrefixes.endsAt(clause, used.start):
 		case first.value.projectile == "":
 			first = used
 		case used.value.kind != first.value.kind:

@@ -41,13 +41,15 @@ func (l location) formatPhrase() string {
 func (r *locatedReport) describeSite(level detail) (*location, string) {
 	named := cmp.Or(r.extent, r.locality, r.site)
 	switch {
-	case level == detailNoLocation:
+	case level == detailNoLocation, named == r.site && r.isSpeakersCountry():
 		return nil, ""
+	case level == detailHostTown:
+		return cmp.Or(r.hostTown, r.site), ""
 	case level > detailFull || r.site == nil:
 		return named, ""
 	case named == r.extent:
 		return named, ", including " + r.site.formatName()
-	case named == r.locality && r.site.relation == relationNear:
+	case named == r.locality && r.site.relation == relationNear && named.relation != relationNear:
 		return named, ", " + r.site.formatPhrase()
 	case named == r.locality:
 		return named, ", " + r.site.name
@@ -60,6 +62,11 @@ func (r *locatedReport) describeSite(level detail) (*location, string) {
 	default:
 		return named, ""
 	}
+}
+
+// isSpeakersCountry prevents "Qatar reports Iranian drone attack on Qatar".
+func (r *locatedReport) isSpeakersCountry() bool {
+	return r.site != nil && r.speaker != nil && r.attacker != nil && r.site.name == r.speaker.name
 }
 
 // formatWhere returns the prepositional phrase that locates the action, or "".

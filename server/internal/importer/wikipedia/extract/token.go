@@ -15,6 +15,8 @@ type token struct {
 	start, end    int
 	isCapitalized bool
 	isNumber      bool
+	// isHyphenated is true when a hyphen joins the word to the next one.
+	isHyphenated bool
 }
 
 // passage is a sequence of tokens in text order, not necessarily contiguous in the text.
@@ -46,7 +48,10 @@ func tokenize(text string) passage {
 			if !isNumber {
 				word = strings.ReplaceAll(word, ".", "")
 			}
-			tokens = append(tokens, token{word: word, start: start, end: end, isCapitalized: unicode.IsUpper(first), isNumber: isNumber})
+			tokens = append(tokens, token{
+				word: word, start: start, end: end,
+				isCapitalized: unicode.IsUpper(first), isNumber: isNumber, isHyphenated: strings.HasPrefix(text[end:], "-"),
+			})
 		case isApostrophe(first) && isPossessiveSuffix(text[end:]):
 			end++
 			tokens = append(tokens, token{word: "'s", start: start, end: end})

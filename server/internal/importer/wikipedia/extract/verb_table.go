@@ -46,12 +46,13 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		sink(s); sunk; sank; explode(s/d); catch(es)|caught on? fire; set(s) on? fire|ablaze; crash(es/ed); burn(s/ed)
 		cause(s/d)|spark(s)|ignite(s) … fire(s)|damage|explosion(s)|blackout(s)|outage(s)|destruction|injuries|casualties
 		leave(s)|left … dead|injured|wounded|without; fall(s)|fell|land(s/ed) in|on|near|into; impact(s)
-		is|are|were|been reported|heard; occur(s/red); take(s) on water; is|are ablaze; eliminate(s/d)`},
+		is|are|were|been reported|heard; is|are confirmed … killed|dead
+		 occur(s/red); take(s) on water; is|are ablaze; eliminate(s/d)`},
 	{actionIntercept, `intercept(s/ed); shoot(s)|shot down; down(s/ed)`},
 	{actionCapture, `
 		re? capture(s/d); recapture(s/d); seize(s/d); retake(s/n); retook; re take(s); overrun(s); liberate(s/d)
 		take(s/n)|took|regain(s/ed)|gain(s/ed)|seize(s/d)|claim(s)|retake(s/n) full|complete|back? control of|over
-		take(s/n)|took over; take(s/n)|took the … village(s)|town(s)|city|cities|settlement(s)
+		take(s/n)|took over a|the|^; take(s/n)|took the … village(s)|town(s)|city|cities|settlement(s)
 		 announce(s)|claim(s)|confirm(s) the? full? capture|recapture|seizure of`},
 	{actionAdvance, `advance(s/d); enter(s/ed); encircle(s/d); surround(s); reach(es); push(es) into; cross(es/ed) into; break(s) the|a|through … siege|lines`},
 	{actionClash, `
@@ -70,5 +71,7 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		issue(s/d); publish(es); estimate(s); update(s); document(s/ed); conclude(s); show(s); tell(s); rise(s); risen; increase(s/d)
 		foil(s/ed); thwart(s/ed); test(s/ed); redirect(s/ed); violate(s/d); remain(s); arrive(s/d)
 		display(s); unveil(s); surrender(s/ed); defect(s/ed); donate(s); transfer(s); supplies; develop(s); recruit(s/ed); designate(s)
-		announce(s)|open(s)|launch(es) an|a? investigation|inquiry|probe; is|are still; report(s/ed) no`},
+		announce(s)|open(s)|launch(es) an|a? investigation|inquiry|probe; is|are still; report(s/ed) no
+		is fired as; is fired from his|her; nearly|almost captured; is|are sending|deploying|moving|investigating|seeking
+		enter(s) its|their; enter(s) into force|effect|talks; reach(es) a|an? ceasefire|peace? agreement|deal|truce`},
 })

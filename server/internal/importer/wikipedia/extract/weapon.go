@@ -10,9 +10,10 @@ var (
 	// installations follow a weapon that is the target and not the means: "a drone factory".
 	installations = newPhraseSet(`
 		factory|factories|plant(s)|facility|facilities|site(s)|launcher(s)|storage|depot(s)|warehouse(s)|production|manufacturing|base(s)
-		position(s)|system(s)|battery|batteries|defense(s)|defence(s)|unit(s)|operator(s)|program|command|commander|control|equipment
+		position(s)|system(s)|battery|batteries|defense(s)|defence(s)|unit(s)|operator(s)|program|command|commander|force|array|control|equipment
 		ship|boat(s)|corvette|carrier|infrastructure|capabilities|stockpile(s)|fuel|components|brigade|group|helicopter(s)|training
-		launch site(s)|pad(s)|position(s); and drone|missile|radar|weapon(s) storage|site(s)|facilities|production|launch|depot(s)`)
+		launch site(s)|pad(s)|position(s); and drone|missile|rocket|radar|weapon(s) force|storage|site(s)|facilities|production|launch|depot(s)`)
+	installationPrefixes = newPhraseSet(`site(s)|facility|facilities|components|parts|fuel for`)
 	// damageVerbs precede what was hit, unless an instrument marker follows.
 	damageVerbs        = newPhraseSet(`destroy(s/ed/ing); damage(s/d); damaging; manufacture; produce(s); producing; store; storing; carrying`)
 	instrumentMarkers  = newPhraseSet(`with; using; by; in; during; after; when; following`)
@@ -34,7 +35,7 @@ func (r *report) findWeapon() weapon {
 		}
 	}
 	if r.predicate.value == actionClash && !exchangesOfStrikes.occursIn(clause) {
-		return weapon{kind: event.KindGround, noun: "clashes"}
+		return clashes
 	}
 	if len(used) > 0 {
 		return r.inferKind(r.nameWeapon(used[0], used))
@@ -48,7 +49,8 @@ func (r *report) listUsedWeapons() []match[weapon] {
 	var used []match[weapon]
 	for _, found := range weapons.findAll(clause) {
 		isInName := found.start > 0 && clause[found.start].isCapitalized && found.value.projectile == "" && clause[found.start].word != "ied"
-		isHit := found.value.kind != event.KindOther && (installations.startsAt(clause, found.end) || r.isDamaged(found))
+		isInstallation := installations.startsAt(clause, found.end) || installationPrefixes.endsAt(clause, found.start)
+		isHit := found.value.kind != event.KindOther && (isInstallation || r.isDamaged(found))
 		if !isInName && !isHit {
 			used = append(used, found)
 		}

@@ -21,6 +21,8 @@ const (
 	tacticalDroneRangeKm = 150
 )
 
+var clashes = weapon{kind: event.KindGround, noun: "clashes"}
+
 var weapons = newPhraseTable([]phraseRow[weapon]{
 	{weapon{kind: event.KindMissile, projectile: "missile"}, `
 		ballistic|cruise|hypersonic? missile(s); atacms; storm shadow; iskander; kinzhal; kalibr; oreshnik; tomahawk(s); icbm`},
@@ -42,7 +44,7 @@ var weapons = newPhraseTable([]phraseRow[weapon]{
 	{weapon{kind: event.KindGround}, `
 		ground? raid(s); ambush(es); mass? shooting(s); stabbing attack?; gunfire; shootout; massacre(s); ground? incursion(s); counterattack
 		ground? offensive; counteroffensive; ground assault|invasion|operation(s); grenade|arson|knife|machete attack(s); suicide|car bombing(s)`},
-	{weapon{kind: event.KindGround, noun: "clashes"}, `clash(es/ed); fighting; crossfire; gun? battle(s); firefight; skirmish(es); in combat`},
+	{clashes, `clash(es/ed); fighting; crossfire; gun? battle(s); firefight; fire fight; skirmish(es); in combat`},
 	{weapon{kind: event.KindGround, noun: "shooting"}, `open(s/ed/ing) fire; shot|shoot(s) dead|and|by|at; sniper fire; fatally shot`},
 	{weapon{kind: event.KindGround, noun: "raid"}, `raided; storm(s/ed) the|a|an`},
 	{weapon{kind: event.KindGround, noun: "ambush"}, `ambushed`},
@@ -54,6 +56,7 @@ var weapons = newPhraseTable([]phraseRow[weapon]{
 	{weapon{kind: event.KindOther}, `strike(s); attack(s); assault(s); bombing(s); bombardment(s); explosion(s); blast(s); military operation`},
 	{weapon{kind: event.KindOther, noun: "strike"}, `struck; projectile(s)`},
 	{weapon{kind: event.KindOther, noun: "exchange of strikes"}, `exchange(s/d) strikes|attacks`},
+	{weapon{kind: event.KindOther, noun: "cluster bomb attack"}, `cluster bomb(s)|munition(s)`},
 	{weapon{kind: event.KindOther, noun: "bombing"}, `bomb(s/ed)`},
 	{weapon{kind: event.KindOther, noun: "attack"}, `attacked; israeli fire; in an operation; shooting down`},
 })
