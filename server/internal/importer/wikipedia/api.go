@@ -32,11 +32,18 @@ type apiClient struct {
 type revision struct {
 	ID        int64     `json:"revid"`
 	Timestamp time.Time `json:"timestamp"`
-	Slots     struct {
+	// Size is the length of the complete content in bytes.
+	Size  int `json:"size"`
+	Slots struct {
 		Main struct {
 			Content string `json:"content"`
 		} `json:"main"`
 	} `json:"slots"`
+}
+
+// isTruncated reports whether the reply holds only part of the revision's content.
+func (r revision) isTruncated() bool {
+	return len(r.Slots.Main.Content) < r.Size
 }
 
 type apiPage struct {
@@ -69,14 +76,14 @@ type apiReply struct {
 	Query    queryResult       `json:"query"`
 }
 
-// fetchRevisionIDs returns the current revision of each title, without timestamp and content.
+// fetchRevisionIDs returns the current revision of each title, with only its ID set.
 func (c apiClient) fetchRevisionIDs(ctx context.Context, titles []string) (map[string]revision, error) {
 	return c.queryRevisions(ctx, titles, url.Values{"prop": {"revisions"}, "rvprop": {"ids"}})
 }
 
 // fetchRevisions returns the current revision of each title.
 func (c apiClient) fetchRevisions(ctx context.Context, titles []string) (map[string]revision, error) {
-	parameters := url.Values{"prop": {"revisions"}, "rvprop": {"ids|timestamp|content"}, "rvslots": {"main"}}
+	parameters := url.Values{"prop": {"revisions"}, "rvprop": {"ids|timestamp|size|content"}, "rvslots": {"main"}}
 	return c.queryRevisions(ctx, titles, parameters)
 }
 

@@ -102,7 +102,7 @@ func parseRevisions(job *importer.Job, revisions map[string]revision) map[string
 			continue
 		}
 		items, err := wikitext.ParseDayPage(current.Slots.Main.Content)
-		if err != nil {
+		if err != nil || current.isTruncated() {
 			job.CountSkipped(skipUnreadablePage)
 			continue
 		}

@@ -161,6 +161,18 @@ func TestUnreadablePageRemovesNothing(t *testing.T) {
 	}
 }
 
+func TestContentShorterThanRevisionSizeRemovesNothing(t *testing.T) {
+	t.Parallel()
+	fixture := createSourceFixture(t)
+	fixture.publishPage(kharkivItem, odesaItem)
+	fixture.wiki.saveItems(today, fixture.Now, kharkivItem)
+	fixture.wiki.setRevisionSize(today, 10_000)
+
+	fixture.ImportAfter(2 * time.Hour)
+
+	assert.Len(t, fixture.LoadEvents(), 2)
+}
+
 func TestMissingPageRemovesNothing(t *testing.T) {
 	t.Parallel()
 	fixture := createSourceFixture(t)
