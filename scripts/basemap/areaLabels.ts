@@ -88,6 +88,6 @@ function convertZoom(naturalEarthZoom: number): number {
 function findLabelPosition(geometry: Polygon | MultiPolygon): Position {
   const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
   return polygons
-    .map((rings) => polylabel(rings, SEA_LABEL_PRECISION_DEGREES))
+    .map((rings) => polylabel(rings as [number, number][][], SEA_LABEL_PRECISION_DEGREES))
     .reduce((best, pole) => (pole.distance > best.distance ? pole : best));
 }

@@ -13,12 +13,13 @@ import {
 import { listTiles } from '@/models/map/tileGrid';
 
 import type { LabelFeature } from './areaLabels';
-import { createHillshadeEncoder, type Hillshade } from './hillshade';
+import { createHillshadeRenderer, type Hillshade } from './hillshade';
 import type { LayerSources } from './layers';
 import type { OutputFiles } from './outputFiles';
 import { createTileEncoder } from './vectorTiles';
 
 const TOLERANCES = [4, 5, 4, 4, 4, 3, 1.5];
+const HILLSHADE_QUALITY = 50;
 
 /** Returns the vector and hillshade tiles that the server serves under /basemap. */
 export async function buildServedTiles(
@@ -34,9 +35,10 @@ export async function buildServedTiles(
     }
   }
   for (let zoom = 0; zoom <= HILLSHADE_MAX_ZOOM; zoom++) {
-    const encodeHillshade = await createHillshadeEncoder(hillshade, zoom, HILLSHADE_TILE_SIZE);
+    const renderHillshade = await createHillshadeRenderer(hillshade, zoom, HILLSHADE_TILE_SIZE);
     for (const tile of listTiles(zoom).filter(hasBasemapTile)) {
-      files.set(getRelativePath(HILLSHADE_TILE_PATH, tile), await encodeHillshade(tile));
+      const image = renderHillshade(tile).webp({ quality: HILLSHADE_QUALITY });
+      files.set(getRelativePath(HILLSHADE_TILE_PATH, tile), await image.toBuffer());
     }
   }
   return files;

@@ -48,7 +48,6 @@ export function createTileEncoder(
       const features = index.getTile(zoom, x, y)?.features ?? [];
       if (features.length > 0) tileLayers[name] = { features: mergeFeatures(features) };
     }
-    // @ts-expect-error -- @types/vt-pbf declares tile indexes, but the function takes tiles.
     return fromGeojsonVt(tileLayers, { version: 2, extent: TILE_EXTENT });
   };
 }

@@ -83,7 +83,7 @@ export const HILLSHADE_MAX_ZOOM = 5;
 
 /** The zooms of the tiles that ship inside the app, in basemapData/. */
 export const BUNDLED_TILE_ZOOMS = [0, 2, 4, 6];
-export const BUNDLED_HILLSHADE_ZOOM = 4;
+export const BUNDLED_RELIEF_ZOOM = 4;
 
 /** Returns whether the server has tile. Where it has none, draw the nearest ancestor. */
 export function hasBasemapTile(tile: TileId): boolean {

@@ -41,3 +41,50 @@ export function isInsideBounds({ lat, lon }: Coordinates, bounds: BoundingBox): 
   const [west, south, east, north] = bounds;
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
+
+/** Returns the smallest box around points. */
+export function getEnclosingBox(points: Point[]): Box {
+  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (const { x, y } of points) {
+    if (x < box.minX) box.minX = x;
+    if (x > box.maxX) box.maxX = x;
+    if (y < box.minY) box.minY = y;
+    if (y > box.maxY) box.maxY = y;
+  }
+  return box;
+}
+
+export function containsBox(outer: Box, inner: Box): boolean {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
+export function overlapsBox(first: Box, second: Box): boolean {
+  return (
+    first.minX <= second.maxX &&
+    first.maxX >= second.minX &&
+    first.minY <= second.maxY &&
+    first.maxY >= second.minY
+  );
+}
+
+/** Returns the area that two overlapping boxes share. */
+export function intersectBoxes(first: Box, second: Box): Box {
+  return {
+    minX: Math.max(first.minX, second.minX),
+    minY: Math.max(first.minY, second.minY),
+    maxX: Math.min(first.maxX, second.maxX),
+    maxY: Math.min(first.maxY, second.maxY),
+  };
+}
+
+export function projectBounds([west, south, east, north]: BoundingBox): Box {
+  return getEnclosingBox([
+    projectToWorld({ lat: north, lon: west }),
+    projectToWorld({ lat: south, lon: east }),
+  ]);
+}

@@ -17,6 +17,16 @@ export function getTileCenter({ z, x, y }: TileId): Coordinates {
   return unprojectFromWorld({ x: (x + 0.5) / 2 ** z, y: (y + 0.5) / 2 ** z });
 }
 
+/** Returns the part of the world square that a tile covers. */
+export function getTileBox({ z, x, y }: TileId): Box {
+  const side = 1 / 2 ** z;
+  return { minX: x * side, minY: y * side, maxX: (x + 1) * side, maxY: (y + 1) * side };
+}
+
+export function getParentTile({ z, x, y }: TileId): TileId {
+  return { z: z - 1, x: Math.floor(x / 2), y: Math.floor(y / 2) };
+}
+
 /** Returns the tiles of zoom z that overlap worldBox. */
 export function listTiles(z: number, worldBox: Box = WORLD_BOX): TileId[] {
   const columns = listTileIndexes(z, worldBox.minX, worldBox.maxX);

@@ -1,0 +1,74 @@
+import {
+  type ComposedGesture,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { Easing, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { OVERSCAN } from '@/models/map/basemapCells';
+import { panCamera, zoomCamera } from '@/models/map/cameraGestures';
+
+import type { CameraController } from './useMapCamera';
+
+const DECELERATION_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
+/** A cubic ease-out starts at the release velocity when it covers this many seconds of travel. */
+const INERTIA_SECONDS = DECELERATION_TIMING.duration / 3000;
+const DOUBLE_TAP_TIMING = { duration: 300, easing: Easing.out(Easing.quad) };
+const DOUBLE_TAP_SCALE = 2;
+
+/** Returns the pan, pinch and double-tap gestures, which move the camera on the UI thread. */
+export function useMapGestures(controller: CameraController): ComposedGesture {
+  const { liveViewport, drawCamera, jumpToCamera, animateToCamera } = controller;
+  const isPinching = useSharedValue(false);
+  const undrawnDistance = useSharedValue(0);
+
+  const pan = usePanGesture({
+    testID: 'map-pan',
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      const camera = panCamera(liveViewport.get(), { x: changeX, y: changeY });
+      jumpToCamera(camera);
+      undrawnDistance.set(undrawnDistance.get() + Math.hypot(changeX, changeY));
+      if (isPinching.get() || undrawnDistance.get() < OVERSCAN) return;
+      undrawnDistance.set(0);
+      scheduleOnRN(drawCamera, camera);
+    },
+    onDeactivate: ({ velocityX, velocityY }) => {
+      'worklet';
+      const travel = { x: velocityX * INERTIA_SECONDS, y: velocityY * INERTIA_SECONDS };
+      scheduleOnRN(animateToCamera, panCamera(liveViewport.get(), travel), DECELERATION_TIMING);
+    },
+  });
+
+  const pinch = usePinchGesture({
+    testID: 'map-pinch',
+    onUpdate: ({ focalX, focalY, scaleChange }) => {
+      'worklet';
+      isPinching.set(true);
+      jumpToCamera(zoomCamera(liveViewport.get(), { x: focalX, y: focalY }, scaleChange));
+    },
+    onDeactivate: () => {
+      'worklet';
+      isPinching.set(false);
+      // This also stops the inertia of a pan that ended at the same time.
+      scheduleOnRN(animateToCamera, liveViewport.get(), { duration: 0 });
+    },
+  });
+
+  const doubleTap = useTapGesture({
+    testID: 'map-double-tap',
+    numberOfTaps: 2,
+    maxDistance: 20,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      const camera = zoomCamera(liveViewport.get(), { x, y }, DOUBLE_TAP_SCALE);
+      scheduleOnRN(animateToCamera, camera, DOUBLE_TAP_TIMING);
+    },
+  });
+
+  return useSimultaneousGestures(pan, pinch, doubleTap);
+}

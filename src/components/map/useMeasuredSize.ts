@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { Size } from '@/models/map/viewport';
+
+/** Returns the size of a view, which is null until its first layout, and its onLayout handler. */
+export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // A hidden screen reports an empty layout.
+    if (width === 0 || height === 0) return;
+    if (width !== size?.width || height !== size.height) setSize({ width, height });
+  }
+
+  return [size, handleLayout];
+}
