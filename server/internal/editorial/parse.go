@@ -1,13 +1,17 @@
 package editorial
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"regexp"
+	"strings"
 	"unicode/utf16"
 
 	"go.yaml.in/yaml/v4"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
 )
 
 // surrogatePairPattern also matches an escaped backslash, so that the text after one is not read as an escape.
@@ -19,12 +23,18 @@ func parseFile(path string) ([]*yaml.Node, error) {
 	if err != nil {
 		return nil, err
 	}
+	content, _, err = transform.Bytes(unicode.BOMOverride(transform.Nop), content)
+	if err != nil {
+		return nil, fmt.Errorf("%s: %w", path, err)
+	}
+	// Pasted text holds no-break spaces, which YAML accepts neither as indentation nor after a colon.
+	content = bytes.ReplaceAll(content, []byte("\u00a0"), []byte(" "))
 	if json.Valid(content) {
 		content = surrogatePairPattern.ReplaceAllFunc(content, convertJSONEscape)
 	}
 	var documents []yaml.Node
 	if err := yaml.Load(content, &documents, yaml.WithAllDocuments()); err != nil {
-		return nil, describeSyntaxError(path, err)
+		return nil, describeSyntaxError(path, content, err)
 	}
 
 	var roots []*yaml.Node
@@ -48,16 +58,25 @@ func convertJSONEscape(escape []byte) []byte {
 	return fmt.Appendf(nil, `\U%08X`, utf16.DecodeRune(high, low))
 }
 
-func describeSyntaxError(path string, err error) error {
+func describeSyntaxError(path string, content []byte, err error) error {
 	switch loadError, found := errors.AsType[*yaml.LoadError](err); {
 	case !found:
 		return fmt.Errorf("%s: %w", path, err)
 	case loadError.Stage == yaml.ReaderStage:
 		return fmt.Errorf("%s: %s; save the file as UTF-8 text", path, loadError.Message)
 	default:
-		return fmt.Errorf(`%s:%d: syntax error at column %d: %s (indent with spaces, and quote text that holds ": ")`,
-			path, loadError.Mark.Line, loadError.Mark.Column, loadError.Message)
+		return fmt.Errorf(`%s:%d: syntax error at column %d of %.80q: %s (indent with spaces, and quote text that holds ": ")`,
+			path, loadError.Mark.Line, loadError.Mark.Column, getLine(content, loadError.Mark.Line), loadError.Message)
 	}
+}
+
+// getLine returns line lineNumber of content, counted from 1, or "" if there is none.
+func getLine(content []byte, lineNumber int) string {
+	lines := strings.Split(string(content), "\n")
+	if lineNumber < 1 || lineNumber > len(lines) {
+		return ""
+	}
+	return strings.TrimSuffix(lines[lineNumber-1], "\r")
 }
 
 func isNull(node *yaml.Node) bool {

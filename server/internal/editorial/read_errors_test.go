@@ -49,11 +49,12 @@ func TestReportsOneErrorPerFault(t *testing.T) {
 			editValidFile("https://example.com/report", "javascript:alert(1)"),
 			`^day.yaml:15: event "rs-1": sources\[0\].url must be an http.*, got "javascript:alert\(1\)"$`,
 		},
-		"misspelt list":  {editValidFile("events:", "event:"), `^day.yaml:1: top level: event is not a known field \(events, straits\)$`},
-		"unquoted colon": {editValidFile("Missile strikes", "Aden: missile strikes"), `^day.yaml:6: syntax error at column 16: .*$`},
-		"Windows-1252":   {editValidFile("é", "\xe9"), `^day.yaml: .*save the file as UTF-8 text$`},
-		"empty file":     {"", `^day.yaml: file is empty.*$`},
-		"oversized file": {strings.Repeat("#", 4<<20+1), `^day.yaml: file exceeds the limit of 4 MiB.*$`},
+		"misspelt list":   {editValidFile("events:", "event:"), `^day.yaml:1: top level: event is not a known field \(events, straits\)$`},
+		"unquoted colon":  {editValidFile("Missile strikes", "Aden: missile strikes"), `^day.yaml:6: syntax error at column 16 of "    title: Aden: .*$`},
+		"tab indentation": {editValidFile("  - id", "\t- id"), `^day.yaml:2: syntax error at column 1 of "\\t- id: rs-1": .*$`},
+		"Windows-1252":    {editValidFile("é", "\xe9"), `^day.yaml: .*save the file as UTF-8 text$`},
+		"empty file":      {"", `^day.yaml: file is empty.*$`},
+		"oversized file":  {strings.Repeat("#", 4<<20+1), `^day.yaml: file exceeds the limit of 4 MiB.*$`},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := readContent(t, test.content)

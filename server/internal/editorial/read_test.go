@@ -87,7 +87,7 @@ func TestReadsSavedVariantLikeCleanFile(t *testing.T) {
 		"byte order mark":      "\ufeff" + validFile,
 		"UTF-16":               utf16File,
 		"CRLF":                 editValidFile("\n", "\r\n"),
-		"no-break space":       editValidFile("Missile strikes", "Missile\u00a0strikes"),
+		"no-break space":       editValidFile(" ", "\u00a0"),
 		"decomposed accent":    editValidFile("é", "e\u0301"),
 		"document markers":     "---\n" + validFile + "---\n",
 		"time without seconds": editValidFile("T13:05:00Z", " 13:05Z"),
