@@ -72,5 +72,5 @@ func getCacheControl(name string) string {
 }
 
 func isTile(name string) bool {
-	return strings.HasPrefix(name, "basemap/") && strings.HasSuffix(name, ".mvt")
+	return strings.HasPrefix(name, "basemap/")
 }

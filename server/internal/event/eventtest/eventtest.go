@@ -26,6 +26,20 @@ func BuildEvent(id string, occurredAt time.Time) event.Event {
 	}
 }
 
+// BuildCompleteEvent is BuildEvent with every optional field set.
+func BuildCompleteEvent(id string, occurredAt time.Time) event.Event {
+	e := BuildEvent(id, occurredAt)
+	e.TimePrecision = event.PrecisionDay
+	e.LocationName = "Gulf of Aden"
+	e.CasualtiesText = new("“No one was hurt”")
+	e.Launch = &event.Position{Lat: 15.3, Lon: 44.2, Estimated: true, Description: "Launch site not reported"}
+	e.Interception = &event.Position{Lat: 13.1, Lon: 46.1}
+	e.Hardware = []event.Hardware{{Type: event.HardwareShip, Label: "MV Example", Lat: 12.5, Lon: 46.8, Side: new("Merchant")}}
+	e.Attribution = &event.Attribution{Name: "Example Data", URL: "https://example.com/data", License: "CC BY 4.0"}
+	e.CorrectionNote = "The position was corrected."
+	return e
+}
+
 // BuildStrait returns a valid status of the Suez Canal in its stored form.
 func BuildStrait(status event.StraitStatus, changedAt time.Time) event.Strait {
 	changedAt = changedAt.UTC().Truncate(time.Second)

@@ -52,18 +52,19 @@ func CreateEmptyDatabase(tb testing.TB) string {
 	require.NoError(tb, err, "TEST_DATABASE_URL must be a postgres:// URL")
 
 	name := "groundtrack_test_" + strings.ToLower(rand.Text())
-	executeStatement(tb, serverURL, "CREATE DATABASE "+name)
-	tb.Cleanup(func() { executeStatement(tb, serverURL, "DROP DATABASE "+name+" WITH (FORCE)") })
+	ExecuteStatement(tb, serverURL, "CREATE DATABASE "+name)
+	tb.Cleanup(func() { ExecuteStatement(tb, serverURL, "DROP DATABASE "+name+" WITH (FORCE)") })
 
 	databaseURL.Path = "/" + name
 	return databaseURL.String()
 }
 
-func executeStatement(tb testing.TB, serverURL, statement string) {
+// ExecuteStatement runs the SQL statement on a connection of its own to databaseURL.
+func ExecuteStatement(tb testing.TB, databaseURL, statement string) {
 	tb.Helper()
 	// The test's own context is canceled before its cleanup functions run.
 	ctx := context.WithoutCancel(tb.Context())
-	connection, err := pgx.Connect(ctx, serverURL)
+	connection, err := pgx.Connect(ctx, databaseURL)
 	require.NoError(tb, err, "start PostgreSQL, or set TEST_DATABASE_URL to a role that may create databases")
 	_, err = connection.Exec(ctx, statement)
 	require.NoError(tb, connection.Close(ctx))
