@@ -11,17 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// runMainVariable makes the test binary behave as the groundtrack command, so that a test can kill it.
-const runMainVariable = "GROUNDTRACK_TEST_RUN_MAIN"
-
-func TestMain(m *testing.M) {
-	if os.Getenv(runMainVariable) != "" {
-		main()
-		return
-	}
-	m.Run()
-}
-
 // killImportInSecondBatch imports 100 pages in a subprocess, and kills it when the transaction of the
 // second batch of 50 has written its events but not all of its checkpoints.
 func (f importFixture) killImportInSecondBatch() {
