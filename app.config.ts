@@ -11,6 +11,8 @@ function readSetting(name: string): string | undefined {
 
 const isRelease = (readSetting('APP_VARIANT') ?? process.env.NODE_ENV) === 'production';
 const appId = readSetting('APP_ID') ?? 'app.groundtrack.mobile';
+/** The iOS container that the app shares with its widgets. */
+const appGroup = `group.${appId}`;
 const apiBaseUrl = readSetting('API_BASE_URL')?.replace(/\/+$/, '');
 const globeUrl = readSetting('GLOBE_URL');
 
@@ -60,6 +62,7 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     appleTeamId: readSetting('APPLE_TEAM_ID'),
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    entitlements: { 'com.apple.security.application-groups': [appGroup] },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -103,6 +106,7 @@ const config: ExpoConfig = {
     'expo-task-manager',
     'expo-web-browser',
     '@rnmapbox/maps',
+    './plugins/withWidgets',
     [
       'expo-notifications',
       {
@@ -117,6 +121,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
+    appGroup,
     apiBaseUrl,
     globeUrl,
     mapboxAccessToken: readSetting('MAPBOX_ACCESS_TOKEN'),

@@ -37,6 +37,7 @@ export function createPreviewServices(): AppServices {
       clock: systemClock,
       storage: AsyncStorage,
       notifier: previewNotifier,
+      updateWidgets: async () => undefined,
       logWarning: console.warn,
       openBrowser: async (url) => void window.open(url, '_blank', 'noopener'),
       playHaptic: () => undefined,

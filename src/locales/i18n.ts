@@ -12,8 +12,9 @@ import globe from './en/globe.json';
 import search from './en/search.json';
 import settings from './en/settings.json';
 import theaters from './en/theaters.json';
+import widgets from './en/widgets.json';
 
-const english = { alerts, app, event, feed, globe, search, settings, theaters };
+const english = { alerts, app, event, feed, globe, search, settings, theaters, widgets };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,8 +2,10 @@ import type { FrontId } from './api';
 
 export const APP_LINK_PREFIX = 'groundtrack://';
 
+export const REPLAY_LINK_PREFIX = `${APP_LINK_PREFIX}replay/`;
+
 export function buildReplayLink(eventId: string): string {
-  return `${APP_LINK_PREFIX}replay/${encodeURIComponent(eventId)}`;
+  return `${REPLAY_LINK_PREFIX}${encodeURIComponent(eventId)}`;
 }
 
 export function buildFeedLink(frontId?: FrontId): string {
@@ -11,6 +13,11 @@ export function buildFeedLink(frontId?: FrontId): string {
 }
 
 export const WIDGET_SETTINGS_LINK = `${APP_LINK_PREFIX}settings/widgets`;
+
+/** Returns the link to the theater picker of one placed Android widget. */
+export function buildWidgetTheaterLink(widgetId: number): string {
+  return `${WIDGET_SETTINGS_LINK}/${widgetId}`;
+}
 
 /** Returns the web address of an event, which opens the app where it is installed. */
 export function buildShareUrl(serverUrl: string, eventId: string): string {

@@ -17,6 +17,9 @@ export type ScreenParams = {
   AlertEditor: { ruleId?: string };
   StraitPicker: undefined;
   Settings: undefined;
+  Widgets: undefined;
+  WidgetTheater: { configId?: string };
+  WidgetBinding: { widgetId: number };
   About: undefined;
 };
 

@@ -17,6 +17,8 @@ import { GlobeWebView } from './GlobeWebView';
 import { createMapboxMap } from './map/createMapboxMap';
 import { AndroidTimeField } from './timeField/AndroidTimeField';
 import { IosTimeField } from './timeField/IosTimeField';
+import { updateAndroidWidgets } from './widgets/androidWidgets';
+import { updateIosWidgets } from './widgets/iosWidgets';
 
 function confirmAction({
   title,
@@ -53,6 +55,7 @@ export function createNativeServices(): AppServices {
     clock: systemClock,
     storage: AsyncStorage,
     notifier: createExpoNotifier(),
+    updateWidgets: Platform.OS === 'ios' ? updateIosWidgets : updateAndroidWidgets,
     logWarning: console.warn,
     playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
     generateId: randomUUID,

@@ -26,7 +26,17 @@ export function createLinking(serverUrl: string): LinkingOptions<TabParams> {
         },
         TheatersTab: { screens: { Theaters: 'theaters' } },
         AlertsTab: { screens: { Alerts: 'alerts' } },
-        SettingsTab: { initialRouteName: 'Settings', screens: { Settings: 'settings' } },
+        SettingsTab: {
+          initialRouteName: 'Settings',
+          screens: {
+            Settings: 'settings',
+            Widgets: 'settings/widgets',
+            WidgetBinding: {
+              path: 'settings/widgets/:widgetId([0-9]{1,10})',
+              parse: { widgetId: Number },
+            },
+          },
+        },
       },
     },
   };

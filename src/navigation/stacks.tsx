@@ -13,6 +13,9 @@ import { SearchScreen } from '@/screens/search/SearchScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TheatersScreen } from '@/screens/theaters/TheatersScreen';
+import { WidgetBindingScreen } from '@/screens/widgets/WidgetBindingScreen';
+import { WidgetsScreen } from '@/screens/widgets/WidgetsScreen';
+import { WidgetTheaterScreen } from '@/screens/widgets/WidgetTheaterScreen';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -63,6 +66,9 @@ export function SettingsStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Widgets" component={WidgetsScreen} />
+      <Stack.Screen name="WidgetTheater" component={WidgetTheaterScreen} />
+      <Stack.Screen name="WidgetBinding" component={WidgetBindingScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

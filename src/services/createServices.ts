@@ -8,6 +8,7 @@ import { createFeedClient, type FeedClient } from './feedClient';
 import type { CachedResource } from './local/cachedResource';
 import { createFeedCache } from './local/feedCache';
 import { createSyncFeed, type SyncFeed } from './syncFeed';
+import { createWidgetService, type WidgetService } from './widgets/widgetService';
 
 export interface Services extends DeviceServices {
   feed: CachedResource<Feed>;
@@ -15,6 +16,7 @@ export interface Services extends DeviceServices {
   archive: Archive;
   search: ArchiveSearch;
   alerts: AlertService;
+  widgets: WidgetService;
 }
 
 /** Builds the one set of stores and services that screens, background task and widgets share. */
@@ -24,11 +26,13 @@ export function createServices(
 ): Services {
   const feed = createFeedCache(device, client);
   const alerts = createAlertService(device, feed);
+  const widgets = createWidgetService(device, feed);
   return {
     ...device,
     feed,
     alerts,
-    syncFeed: createSyncFeed(feed, [alerts.checkFeed], device.logWarning),
+    widgets,
+    syncFeed: createSyncFeed(feed, [alerts.checkFeed, widgets.publishSnapshot], device.logWarning),
     archive: createArchive(device, client, feed),
     search: createArchiveSearch(device, client),
   };

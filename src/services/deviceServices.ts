@@ -1,5 +1,6 @@
 /** What the app needs from the device. The entry point supplies the implementations. */
 import type { LogWarning } from '@/models/apiParsing';
+import type { WidgetSnapshot } from '@/models/widgets/widgetSnapshot';
 
 import type { Notifier } from './alerts/notifier';
 
@@ -34,6 +35,8 @@ export interface DeviceServices {
   clock: Clock;
   storage: KeyValueStorage;
   notifier: Notifier;
+  /** Redraws every placed widget from snapshot. */
+  updateWidgets: (snapshot: WidgetSnapshot) => Promise<void>;
   /** Writes to the device's own log. Nothing is sent anywhere. */
   logWarning: LogWarning;
   openBrowser: (url: string) => Promise<void>;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { WidgetSnapshot } from '@/models/widgets/widgetSnapshot';
 import type { DeviceServices } from '@/services/deviceServices';
 
 import { startStubFeed, type StubFeed } from '../../dev/stubFeed/stubFeed';
@@ -28,6 +29,7 @@ export async function createFakeDevice(data: Partial<StubData> = {}) {
     clock,
     storage: new FakeStorage(),
     notifier: new FakeNotifier(),
+    updateWidgets: jest.fn<Promise<void>, [WidgetSnapshot]>().mockResolvedValue(),
     logWarning: jest.fn(),
     openBrowser: jest.fn().mockResolvedValue(undefined),
     playHaptic: jest.fn(),

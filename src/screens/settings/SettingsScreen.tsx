@@ -1,5 +1,6 @@
 import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faTableCellsLarge } from '@fortawesome/free-solid-svg-icons/faTableCellsLarge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +14,20 @@ import type { ScreenProps } from '../screenProps';
 import { useCachedDays } from './useCachedDays';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'widgets']);
   const { dayCount, kilobytes, clearDays } = useCachedDays();
   return (
     <>
       <ScreenHeader title={t('title')} />
       <ScrollPage>
+        <SettingsGroup>
+          <SettingsLinkRow
+            icon={faTableCellsLarge}
+            label={t('widgets:title')}
+            description={t('widgets:summary')}
+            onPress={() => navigation.navigate('Widgets')}
+          />
+        </SettingsGroup>
         <SettingsGroup title={t('storage.title')} footer={t('storage.footer')}>
           <SettingsRow
             icon={faBoxArchive}
