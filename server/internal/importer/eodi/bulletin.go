@@ -20,8 +20,7 @@ const (
 	precisionMinute = "minuto"
 )
 
-// bulletin is one record of EODI's "ataques" list. It has no field for "frase_origen", the quotation from the
-// original post, because EODI's licence does not cover that text.
+// bulletin is one record of EODI's "ataques" list.
 type bulletin struct {
 	Direction string `json:"sentido"`
 	Shift     shift  `json:"jornada"`
@@ -44,6 +43,8 @@ type bulletin struct {
 		Outlet      string  `json:"medio"`
 		URL         string  `json:"enlace"`
 		PublishedAt instant `json:"fecha"`
+		// Quotation must never be copied into an event, because EODI's licence does not cover it.
+		Quotation string `json:"frase_origen"`
 	} `json:"fuentes"`
 }
 
@@ -100,10 +101,5 @@ func decodeBulletin(record json.RawMessage) (bulletin, error) {
 	case b.DownedCategory != categoryDowned && b.DownedCategory != categoryDownedOrNeutralised:
 		return bulletin{}, fmt.Errorf("unknown derribados_categoria %q", b.DownedCategory)
 	}
-
-	var err error
-	if b.Direction == directionAgainstUkraine && len(b.LaunchAreas) == 0 {
-		b.LaunchAreas, err = decodeQuotedLaunchAreas(record)
-	}
-	return b, err
+	return applyQuotation(b), nil
 }

@@ -1,11 +1,14 @@
 package eodi
 
 import (
-	"encoding/json"
+	"cmp"
 	"regexp"
-	"slices"
+	"strconv"
 	"strings"
 )
+
+// downedTotalPattern captures N in the Russian for "N Ukrainian unmanned aircraft were destroyed".
+var downedTotalPattern = regexp.MustCompile(`(?i)уничтожен[ыо]? (\d+) украинск\S+ беспилотн`)
 
 // droneClausePattern captures the Ukrainian text from the first mention of drones to the next mention of missiles.
 // A bulletin states an origin after the weapon that it belongs to.
@@ -24,28 +27,45 @@ var quotedLaunchAreas = []struct{ phrase, key string }{
 	{"Криму", "Крим"},
 }
 
-// decodeQuotedLaunchAreas returns the keys of the drones' launch areas that record's quotations name.
-// The quotations themselves are not returned, because EODI's licence does not cover them.
-func decodeQuotedLaunchAreas(record json.RawMessage) ([]string, error) {
-	var fields struct {
-		Sources []struct {
-			Quotation string `json:"frase_origen"`
-		} `json:"fuentes"`
+// applyQuotation corrects two fields of b from the opening sentence of its only post. EODI misses the launch areas
+// in some of Ukraine's phrasings, and has added a subtotal for Moscow to some of Russia's totals.
+func applyQuotation(b bulletin) bulletin {
+	if len(b.Sources) != 1 {
+		return b
 	}
-	if err := json.Unmarshal(record, &fields); err != nil {
-		return nil, err
+	quotation := b.Sources[0].Quotation
+	if b.Direction == directionAgainstRussia {
+		b.Downed = cmp.Or(parseDownedTotal(quotation), b.Downed)
+	} else if len(b.LaunchAreas) == 0 {
+		b.LaunchAreas = parseLaunchAreas(quotation)
+	}
+	return b
+}
+
+// parseDownedTotal returns the unknown count unless quotation states exactly one total in digits.
+func parseDownedTotal(quotation string) count {
+	matches := downedTotalPattern.FindAllStringSubmatch(quotation, -1)
+	if len(matches) != 1 {
+		return count{}
+	}
+	total, err := strconv.Atoi(matches[0][1])
+	if err != nil {
+		return count{}
+	}
+	return count{value: total, isExact: true}
+}
+
+// parseLaunchAreas returns the launchAreas keys that quotation gives as origins of drones.
+func parseLaunchAreas(quotation string) []string {
+	match := droneClausePattern.FindStringSubmatch(quotation)
+	if match == nil {
+		return nil
 	}
 	var keys []string
-	for _, source := range fields.Sources {
-		match := droneClausePattern.FindStringSubmatch(source.Quotation)
-		if match == nil {
-			continue
-		}
-		for _, area := range quotedLaunchAreas {
-			if strings.Contains(match[1], area.phrase) && !slices.Contains(keys, area.key) {
-				keys = append(keys, area.key)
-			}
+	for _, area := range quotedLaunchAreas {
+		if strings.Contains(match[1], area.phrase) {
+			keys = append(keys, area.key)
 		}
 	}
-	return keys, nil
+	return keys
 }

@@ -47,6 +47,19 @@ func TestRussianQuotationSuppliesNoLaunchArea(t *testing.T) {
 	assert.Nil(t, convertRecords(t, record).Launch)
 }
 
+func TestQuotedTotalTakesPrecedenceOverDownedCount(t *testing.T) {
+	record := buildQuotedRecord("Уничтожены 170 украинских беспилотных аппаратов.", buildRussianRecord(190))
+
+	assert.Equal(t, "Russia says it downed 170 Ukrainian drones overnight", convertRecords(t, record).Title)
+}
+
+func TestQuotedTotalIsIgnoredInRecordWithSeveralPosts(t *testing.T) {
+	record := buildQuotedRecord("Уничтожены 15 украинских беспилотных аппаратов.", buildRussianRecord(127))
+	record["fuentes"] = append(record["fuentes"].([]object), buildRecord(5)["fuentes"].([]object)...)
+
+	assert.Equal(t, "Russia says it downed 127 Ukrainian drones overnight", convertRecords(t, record).Title)
+}
+
 func TestQuotationIsNotPublished(t *testing.T) {
 	actual := convertRecords(t, buildQuotedRecord("Атака БпЛА із мису Чауда."))
 
