@@ -68,7 +68,7 @@
   }
 }
 
-@media (width >= 760px) {
+@media (width >= 48em) {
   .about {
     grid-template-columns: 13.5rem minmax(0, 1fr);
     row-gap: 44px;

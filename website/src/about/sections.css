@@ -62,7 +62,7 @@
     padding-block: 4px;
   }
 
-  @media (width >= 760px) {
+  @media (width >= 48em) {
     grid-template-columns: 1fr auto;
 
     p {

@@ -1,16 +1,19 @@
 /* Where each part of the page goes. The parts style themselves. */
 .home {
-  position: fixed;
-  inset: 0;
-  display: grid;
-  overflow: clip;
+  --sidebar-width: clamp(20rem, 31vw, 28rem);
 
-  > .top-bar {
-    grid-area: top;
+  position: relative;
+  display: grid;
+  height: 100dvh;
+  overflow: clip;
+  isolation: isolate;
+
+  > .masthead {
+    grid-area: masthead;
   }
 
-  > .panel {
-    grid-area: panel;
+  > .toolbar {
+    grid-area: toolbar;
   }
 
   > .globe-viewport {
@@ -23,88 +26,148 @@
 
   > .archive {
     grid-area: archive;
-    border-top: 1px solid var(--color-separator);
+    border-top: 1px solid var(--color-card-outline);
+    background: var(--color-bar);
+  }
+
+  > .panel {
+    grid-area: panel;
+  }
+
+  > .footer {
+    grid-area: footer;
     background: var(--color-bar);
   }
 }
 
-.home[data-view='without-globe'] {
-  grid-template:
-    'top top top' auto
-    '. panel .' minmax(0, 1fr)
-    'archive archive archive' auto / 1fr minmax(0, 45rem) 1fr;
-}
+/* Narrow: the globe, the list or one event's details, as data-view says. */
+@media (width < 40em) {
+  .home {
+    grid-template:
+      'masthead toolbar' auto
+      'viewport viewport' minmax(0, 1fr)
+      'controls controls' auto
+      'archive archive' auto
+      'footer footer' auto / auto minmax(0, 1fr);
 
-@media (width < 760px) {
-  .home[data-view='globe'] {
-    grid-template: 'top' auto 'viewport' 1fr 'controls' auto 'archive' auto / 100%;
+    > .globe-view {
+      position: fixed;
+    }
 
-    > .panel {
-      display: none;
+    > .footer {
+      justify-content: center;
+      padding: 0 8px 6px;
+      font-size: 0.6875rem;
+      text-align: center;
+
+      a {
+        display: none;
+      }
     }
   }
 
-  .home[data-view='list'] {
-    grid-template: 'top' auto 'panel' minmax(0, 1fr) 'controls' auto 'archive' auto / 100%;
+  .home:not([data-view='details']) .brand__name,
+  .home[data-view='globe'] > .panel {
+    display: none;
+  }
 
+  .home[data-view='list'] {
     > .globe-view {
       visibility: hidden;
     }
 
     > .panel {
-      grid-row-end: controls;
+      grid-area: viewport / viewport / controls / controls;
     }
 
-    /* Leaves room for the view toggle, which floats over the footer. */
-    .footer {
-      min-height: 74px;
-      padding-right: 132px;
+    /* Lets the last row scroll clear of the view toggle. */
+    .panel__scroller {
+      padding-bottom: 72px;
+      scroll-padding-bottom: 72px;
     }
 
-    :is(.globe-viewport, .replay-bar, .replay-caption, .map-notice, .footer a) {
+    :is(.globe-viewport, .replay-bar, .replay-caption, .map-notice) {
       display: none;
     }
   }
 
+  /* The page itself scrolls, which slides the panel over the fixed globe like a sheet. */
   .home[data-view='details'] {
-    grid-template: 'top' auto 'viewport' 1fr 'panel' auto / 100%;
+    grid-template:
+      'masthead toolbar' auto
+      'viewport viewport' minmax(32svh, 1fr)
+      'panel panel' auto
+      'footer footer' auto / auto minmax(0, 1fr);
+    height: auto;
+    min-height: 100dvh;
 
     > .panel {
-      max-height: 62dvh;
       border-top: 1px solid var(--color-card-outline);
       border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
       animation: slide-in 200ms ease-out;
     }
 
-    :is(.map-controls, .archive, .date-stepper, .day-list, .footer) {
+    .panel__scroller {
+      overflow: visible;
+    }
+
+    > .footer {
+      background: var(--color-screen);
+    }
+
+    :is(.map-controls, .archive, .date-stepper, .day-list) {
       display: none;
     }
   }
 
-  .home:not([data-view='details']) .brand__name {
-    display: none;
+  /* Keeps a focused link clear of the panel's sticky header and actions. */
+  html {
+    scroll-padding-block: 4.5rem;
   }
 }
 
-@media (width >= 760px) {
+/* Wide: a sidebar beside the globe. */
+@media (width >= 40em) {
   .home {
-    --panel-width: clamp(21.5rem, 32vw, 28rem);
-
     grid-template:
-      'top top' auto
+      'masthead toolbar' auto
       'panel viewport' minmax(0, 1fr)
       'panel controls' auto
-      'archive archive' auto / var(--panel-width) minmax(0, 1fr);
+      'panel archive' auto
+      'footer archive' min-content / var(--sidebar-width) minmax(0, 1fr);
 
-    > .panel {
-      margin: 0 0 16px 16px;
-      border: 1px solid var(--color-card-outline);
-      border-radius: var(--radius-chip);
-      box-shadow: 0 8px 32px rgb(0 0 0 / 35%);
+    > .globe-view {
+      left: var(--sidebar-width);
     }
 
     .view-toggle {
       display: none;
+    }
+  }
+
+  .home:not([data-view='without-globe']) {
+    > .masthead {
+      border-bottom: 1px solid var(--color-separator);
+      background: var(--color-bar);
+    }
+
+    > :is(.masthead, .panel, .footer) {
+      border-right: 1px solid var(--color-card-outline);
+    }
+  }
+}
+
+.home[data-view='without-globe'] {
+  grid-template-areas: 'masthead toolbar' 'panel panel' 'archive archive' 'footer footer';
+  grid-template-rows: auto minmax(0, 1fr) auto auto;
+
+  @media (width >= 52em) {
+    > .panel {
+      justify-self: center;
+      width: 48rem;
+      margin-block: 4px 16px;
+      border: 1px solid var(--color-card-outline);
+      border-radius: var(--radius-chip);
     }
   }
 }

@@ -4,16 +4,19 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { formatDate } from '@/models/timeFormat';
 
+import { Footer } from '../components/Footer';
 import { ArchiveOverview } from './archive/ArchiveOverview';
 import { ArchiveRail } from './archive/ArchiveRail';
-import { GlobeView } from './GlobeView';
-import { MapControls, type ViewMode } from './MapControls';
+import { StaleBanner } from './archive/StaleBanner';
+import { GlobeView } from './map/GlobeView';
+import { MapControls, type ViewMode } from './map/MapControls';
+import { Masthead } from './Masthead';
 import { Panel } from './panel/Panel';
-import { TopBar } from './TopBar';
+import { Toolbar } from './toolbar/Toolbar';
 import { type HomeState, useHomeState } from './useHomeState';
 
 /** Returns what a narrow screen shows. A wide one has room for the globe and the panel together. */
-function getPhoneView(
+function getNarrowView(
   { lookup, clusterEvents, replay }: HomeState,
   viewMode: ViewMode,
 ): ViewMode | 'details' {
@@ -25,33 +28,53 @@ export function HomePage(): ReactNode {
   const state = useHomeState();
   const [viewMode, setViewMode] = useState<ViewMode>('globe');
   const [hasGlobe, setHasGlobe] = useState(true);
-  const { day, selectedEvent } = state;
+  const { day, selectedEvent, replay } = state;
+  const selectedEventId = selectedEvent?.id ?? null;
 
-  const subject = selectedEvent?.title ?? (day.date && formatDate(day.date));
+  const subject = selectedEvent?.title ?? (!state.lookup && day.date && formatDate(day.date));
   useEffect(() => {
     document.title = subject ? `${subject} · Groundtrack` : 'Groundtrack';
   }, [subject]);
 
+  // On a narrow screen an event's card scrolls with the page.
+  useEffect(() => {
+    scrollTo({ top: 0 });
+  }, [selectedEventId]);
+
+  function changeViewMode(nextViewMode: ViewMode): void {
+    replay.pauseReplay();
+    setViewMode(nextViewMode);
+  }
+
+  function removeGlobe(): void {
+    replay.stopReplay();
+    setHasGlobe(false);
+  }
+
+  // The panel comes last, so that Tab reaches every control before a long list of links.
   return (
-    <div className="home" data-view={hasGlobe ? getPhoneView(state, viewMode) : 'without-globe'}>
-      <TopBar day={day} />
-      <Panel state={state} hasGlobe={hasGlobe} />
+    <div className="home" data-view={hasGlobe ? getNarrowView(state, viewMode) : 'without-globe'}>
+      <Masthead />
+      <Toolbar day={day} />
       {hasGlobe && (
         <>
           <GlobeView
             events={state.events}
-            selectedEventId={selectedEvent?.id ?? null}
-            playback={state.replay.playback}
+            selectedEventId={selectedEventId}
+            playback={replay.playback}
             onTapEvents={state.openEvents}
-            onFailure={() => setHasGlobe(false)}
+            onFailure={removeGlobe}
           />
-          <MapControls state={state} viewMode={viewMode} onViewModeChange={setViewMode} />
+          <MapControls state={state} viewMode={viewMode} onViewModeChange={changeViewMode} />
         </>
       )}
       <nav aria-label="Archive" className="archive">
+        <StaleBanner date={day.date} />
         <ArchiveRail archive={day.archive} selectedDate={day.date} />
         <ArchiveOverview archive={day.archive} selectedDate={day.date} />
       </nav>
+      <Panel state={state} hasGlobe={hasGlobe} />
+      <Footer />
     </div>
   );
 }

@@ -6,7 +6,15 @@ import { ARCHIVE_START_DATE } from '@/models/calendar';
 import { formatDate } from '@/models/timeFormat';
 
 import type { StatusMessageProps } from '../components/StatusMessage';
+import { selectDate } from './archive/datePicker';
+import { findPreviousDateWithEvents } from './data/archive';
 import type { Day } from './data/useDay';
+
+function getPreviousDayAction({ archive, date }: Day): StatusMessageProps['action'] {
+  const previousDate = date && findPreviousDateWithEvents(archive, date);
+  if (!previousDate) return undefined;
+  return { label: `See ${formatDate(previousDate)}`, onClick: () => selectDate(previousDate) };
+}
 
 /** Returns why day has nothing to show, or null while it loads or has events. */
 export function getDayMessage(day: Day): StatusMessageProps | null {
@@ -16,7 +24,8 @@ export function getDayMessage(day: Day): StatusMessageProps | null {
       return {
         icon: faCalendarXmark,
         title: 'No reported events this day',
-        description: 'Pick another day below. Not every strike is reported.',
+        description: 'Not every strike is reported.',
+        action: getPreviousDayAction(day),
       };
     case 'notInArchive':
       return {

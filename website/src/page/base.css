@@ -44,9 +44,9 @@
     opacity: 0.7;
   }
 
-  button:disabled {
+  button:is(:disabled, [aria-disabled='true']) {
     opacity: 0.35;
-    pointer-events: none;
+    cursor: default;
   }
 
   ul,

@@ -49,7 +49,8 @@
     backdrop-filter: blur(12px);
   }
 
-  .tag {
+  .tag,
+  .tooltip {
     padding: 2px 8px;
     border-radius: var(--radius-badge);
     background-color: var(--color-control);
@@ -57,6 +58,13 @@
     font-size: 0.75rem;
     font-weight: 600;
     white-space: nowrap;
+  }
+
+  .tooltip {
+    position: absolute;
+    padding-block: 4px;
+    background-color: var(--color-text);
+    color: var(--color-text-on-fill);
   }
 
   .skeleton {
@@ -94,7 +102,7 @@
   }
 
   @media (hover: hover) {
-    :is(.button, .icon-button, .hoverable):hover {
+    :is(.button, .icon-button, .hoverable):hover:not(:disabled, [aria-disabled='true']) {
       background-image: linear-gradient(color-mix(in srgb, var(--color-text) 6%, transparent) 0 0);
     }
 

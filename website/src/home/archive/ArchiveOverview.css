@@ -12,7 +12,7 @@
     fill-opacity: 0.55;
   }
 
-  @media (width < 760px), (height < 700px) {
+  @media (width < 60em), (height < 42em) {
     display: none;
   }
 }
@@ -44,10 +44,6 @@
   pointer-events: none;
 }
 
-.overview__tooltip {
-  position: absolute;
+.overview .tooltip {
   bottom: calc(100% + 2px);
-  padding-block: 4px;
-  background: var(--color-text);
-  color: var(--color-text-on-fill);
 }

@@ -5,13 +5,14 @@ import { type MouseEvent, type ReactNode, useMemo, useState } from 'react';
 import type { UtcDate } from '@/models/calendar';
 import { formatShortMonth } from '@/models/timeFormat';
 
-import type { Archive } from '../data/archive';
+import { type Archive, getEventCount } from '../data/archive';
 import { type DatePickerProps, formatDayLabel, selectDate } from './datePicker';
 
-/** Returns SVG path data with one bar per day, in a box that is one unit high and per day wide. */
-function buildHistogramPath({ dates, countsByDate }: Archive): string {
-  const maxCount = Math.max(1, ...countsByDate.values());
-  const bars = dates.map((date) => `V${1 - (countsByDate.get(date) ?? 0) / maxCount}h1`);
+/** Returns SVG path data with one bar per day, each 1 unit wide and at most 1 unit high. */
+function buildHistogramPath(archive: Archive): string {
+  const counts = archive.dates.map((date) => getEventCount(archive, date) ?? 0);
+  const maxCount = Math.max(1, ...counts);
+  const bars = counts.map((count) => `V${1 - count / maxCount}h1`);
   return `M0 1${bars.join('')}V1z`;
 }
 
@@ -55,10 +56,7 @@ export function ArchiveOverview({ archive, selectedDate }: DatePickerProps): Rea
       )}
       {hoveredDate && (
         <span className="overview__cursor" style={{ left: `${getPercentage(hoveredDate)}%` }}>
-          <span
-            className="overview__tooltip tag"
-            style={{ translate: `${-getPercentage(hoveredDate)}%` }}
-          >
+          <span className="tooltip" style={{ translate: `${-getPercentage(hoveredDate)}%` }}>
             {formatDayLabel(hoveredDate, archive)}
           </span>
         </span>

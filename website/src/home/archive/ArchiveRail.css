@@ -4,6 +4,11 @@
   overscroll-behavior-x: contain;
   scrollbar-width: none;
   user-select: none;
+
+  /* The date chip still reaches every day. */
+  @media (height < 28em) {
+    display: none;
+  }
 }
 
 .rail__months {

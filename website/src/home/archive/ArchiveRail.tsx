@@ -2,32 +2,16 @@ import './ArchiveRail.css';
 
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { type KeyboardEvent, type ReactNode, useEffect, useRef, type WheelEvent } from 'react';
+import { navigate } from 'wouter/use-browser-location';
 
-import {
-  addDays,
-  ARCHIVE_START_DATE,
-  countDaysBetween,
-  getMonthStart,
-  type UtcDate,
-} from '@/models/calendar';
+import { ARCHIVE_START_DATE, countDaysBetween } from '@/models/calendar';
 
+import { buildDayPath } from '../homeRoute';
 import { useReducedMotion } from '../useReducedMotion';
-import { type DatePickerProps, selectDate } from './datePicker';
+import { type DatePickerProps, getDateForKey } from './datePicker';
 import { getRailDayId, RailMonth } from './RailMonth';
 
 const DAY_WIDTH_PX = 3.375 * parseFloat(getComputedStyle(document.documentElement).fontSize);
-
-function getDateForKey(key: string, date: UtcDate, today: UtcDate): UtcDate | undefined {
-  const datesByKey: Record<string, UtcDate> = {
-    ArrowLeft: addDays(date, -1),
-    ArrowRight: addDays(date, 1),
-    PageUp: getMonthStart(addDays(date, -1)),
-    PageDown: getMonthStart(date, 1),
-    Home: ARCHIVE_START_DATE,
-    End: today,
-  };
-  return datesByKey[key];
-}
 
 /** Lets a mouse wheel, which has no horizontal axis, scroll the rail. */
 function scrollByWheel({ currentTarget, deltaX, deltaY, ctrlKey }: WheelEvent): void {
@@ -36,7 +20,7 @@ function scrollByWheel({ currentTarget, deltaX, deltaY, ctrlKey }: WheelEvent): 
 
 /** Every day of the archive in one scrolling row. Only the months near the view are rendered. */
 export function ArchiveRail({ archive, selectedDate }: DatePickerProps): ReactNode {
-  const { today, dates, months } = archive;
+  const { today, months } = archive;
   const railRef = useRef<HTMLDivElement>(null);
   const isMotionReduced = useReducedMotion();
   const activeDate = selectedDate ?? today;
@@ -53,17 +37,23 @@ export function ArchiveRail({ archive, selectedDate }: DatePickerProps): ReactNo
 
   useEffect(() => {
     const rail = railRef.current;
-    if (!rail) return;
-    const left = activeCenterPx - rail.clientWidth / 2;
-    const isNearby = Math.abs(left - rail.scrollLeft) < rail.clientWidth;
-    rail.scrollTo({ left, behavior: isNearby && !isMotionReduced ? 'smooth' : 'instant' });
+    if (!rail) return undefined;
+    // An observer reports at once, and again when a hidden rail is shown or the window is resized.
+    const observer = new ResizeObserver(function centerActiveDay() {
+      const left = activeCenterPx - rail.clientWidth / 2;
+      const isNearby = Math.abs(left - rail.scrollLeft) < rail.clientWidth;
+      rail.scrollTo({ left, behavior: isNearby && !isMotionReduced ? 'smooth' : 'instant' });
+    });
+    observer.observe(rail);
+    return () => observer.disconnect();
   }, [activeCenterPx, isMotionReduced]);
 
   function handleKeyDown(keyEvent: KeyboardEvent): void {
-    const date = getDateForKey(keyEvent.key, activeDate, today);
-    if (!date || keyEvent.altKey || keyEvent.metaKey) return;
+    const date = getDateForKey(keyEvent, activeDate, today);
+    if (!date) return;
     keyEvent.preventDefault();
-    if (dates.includes(date)) selectDate(date);
+    // A held key would otherwise fill the history with one entry per day.
+    navigate(buildDayPath(date), { replace: true });
   }
 
   return (

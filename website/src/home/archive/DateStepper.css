@@ -11,20 +11,20 @@
     font-size: 0.9375rem;
   }
 
-  @media (width < 360px) {
+  @container toolbar (width < 18rem) {
     .button svg {
       display: none;
     }
   }
 
-  @media (width < 760px) {
+  @container toolbar (width < 24rem) {
     .icon-button {
       display: none;
     }
   }
 
   /* A fixed width keeps "Next day" under the pointer from one date to the next. */
-  @media (width >= 760px) {
+  @container toolbar (width >= 24rem) {
     flex: none;
 
     .button {

@@ -5,7 +5,7 @@ import { faAngleRight } from '@fortawesome/free-solid-svg-icons/faAngleRight';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { type ReactNode, useState } from 'react';
 
-import { addDays, ARCHIVE_START_DATE } from '@/models/calendar';
+import { addDays, ARCHIVE_START_DATE, type UtcDate } from '@/models/calendar';
 import { formatDate } from '@/models/timeFormat';
 
 import { Dialog } from '../../components/Dialog';
@@ -20,13 +20,18 @@ export function DateStepper({ archive, selectedDate }: DatePickerProps): ReactNo
   const closeCalendar = (): void => setIsCalendarOpen(false);
   const baseDate = selectedDate ?? archive.today;
 
+  function handleSelect(date: UtcDate): void {
+    selectDate(date);
+    closeCalendar();
+  }
+
   return (
     <>
       <div className="date-stepper glass">
         <IconButton
           icon={faAngleLeft}
           label="Previous day"
-          disabled={baseDate <= ARCHIVE_START_DATE}
+          isDisabled={baseDate <= ARCHIVE_START_DATE}
           onClick={() => selectDate(addDays(baseDate, -1))}
         />
         <button aria-haspopup="dialog" className="button" onClick={() => setIsCalendarOpen(true)}>
@@ -41,13 +46,13 @@ export function DateStepper({ archive, selectedDate }: DatePickerProps): ReactNo
         <IconButton
           icon={faAngleRight}
           label="Next day"
-          disabled={baseDate >= archive.today}
+          isDisabled={baseDate >= archive.today}
           onClick={() => selectDate(addDays(baseDate, 1))}
         />
       </div>
       {isCalendarOpen && (
         <Dialog title="Choose a day" className="calendar-dialog" onClose={closeCalendar}>
-          <MonthCalendar archive={archive} selectedDate={selectedDate} onSelect={closeCalendar} />
+          <MonthCalendar archive={archive} selectedDate={selectedDate} onSelect={handleSelect} />
         </Dialog>
       )}
     </>

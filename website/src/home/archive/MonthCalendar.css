@@ -1,35 +1,9 @@
 .calendar {
   display: grid;
+  grid-template-columns: 100%;
   gap: 12px;
   padding: 4px clamp(4px, 15vw - 44px, 14px) 16px;
   text-align: center;
-}
-
-.calendar__header {
-  display: flex;
-  justify-content: space-between;
-}
-
-.calendar__month {
-  position: relative;
-  display: flex;
-  align-items: center;
-
-  select {
-    padding-right: 36px;
-    border: 0;
-    appearance: none;
-    color: inherit;
-    font-family: inherit;
-    font-size: 1rem;
-    cursor: pointer;
-  }
-
-  svg {
-    position: absolute;
-    right: 14px;
-    pointer-events: none;
-  }
 }
 
 .calendar__grid {
@@ -49,6 +23,7 @@
   isolation: isolate;
 
   small {
+    min-height: 1lh;
     font-size: 0.75rem;
     font-weight: 400;
   }
@@ -61,6 +36,11 @@
       display: none;
     }
   }
+}
+
+.calendar__note {
+  padding-inline: 12px;
+  text-wrap: balance;
 }
 
 .calendar__shade {

@@ -1,86 +1,71 @@
 import './MonthCalendar.css';
 
-import { faAngleLeft } from '@fortawesome/free-solid-svg-icons/faAngleLeft';
-import { faAngleRight } from '@fortawesome/free-solid-svg-icons/faAngleRight';
-import { faCaretDown } from '@fortawesome/free-solid-svg-icons/faCaretDown';
-import { type ReactNode, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 
-import { ARCHIVE_START_DATE, getMonthStart, listMonthWeeks, type UtcDate } from '@/models/calendar';
-import { formatDayOfMonth, formatMonthAndYear, formatWeekday } from '@/models/timeFormat';
+import { getMonthStart, listMonthWeeks, type UtcDate } from '@/models/calendar';
+import { formatDayOfMonth, formatWeekday } from '@/models/timeFormat';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { type DatePickerProps, formatDayLabel, selectDate } from './datePicker';
+import { getEventCount } from '../data/archive';
+import { type DatePickerProps, formatDayCount, formatDayLabel, getDateForKey } from './datePicker';
+import { MonthStepper } from './MonthStepper';
 
 /** Above this opacity the day's text would fall below a contrast of 4.5:1. */
 const MAX_SHADE_OPACITY = 0.5;
 
 interface MonthCalendarProps extends DatePickerProps {
-  onSelect: () => void;
+  onSelect: (date: UtcDate) => void;
 }
 
+/** A month shaded by event count. Its days are one tab stop, and the arrow keys move between them. */
 export function MonthCalendar({ archive, selectedDate, onSelect }: MonthCalendarProps): ReactNode {
-  const { today, months, countsByDate } = archive;
-  const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate ?? today));
+  const { today, months } = archive;
+  const [activeDate, setActiveDate] = useState(selectedDate ?? today);
+  const activeDayRef = useRef<HTMLButtonElement>(null);
+  const monthStart = getMonthStart(activeDate);
   const weeks = listMonthWeeks(monthStart);
-  const maxCount = Math.max(1, ...weeks.flat().map((date) => countsByDate.get(date) ?? 0));
+  const getCount = (date: UtcDate): number => getEventCount(archive, date) ?? 0;
+  const maxCount = Math.max(1, ...weeks.flat().map(getCount));
+
+  useEffect(() => {
+    activeDayRef.current?.focus();
+  }, []);
+
+  function handleKeyDown(keyEvent: KeyboardEvent): void {
+    const date = getDateForKey(keyEvent, activeDate, today);
+    if (!date) return;
+    keyEvent.preventDefault();
+    flushSync(() => setActiveDate(date));
+    activeDayRef.current?.focus();
+  }
 
   function renderDay(date: UtcDate): ReactNode {
     if (getMonthStart(date) !== monthStart) return <span key={date} />;
-    const count = countsByDate.get(date) ?? 0;
     return (
       <button
         key={date}
-        aria-label={formatDayLabel(date, archive)}
+        ref={date === activeDate ? activeDayRef : null}
+        tabIndex={date === activeDate ? 0 : -1}
+        aria-label={date > today ? undefined : formatDayLabel(date, archive)}
         aria-pressed={date === selectedDate}
         className="calendar__day hoverable"
         disabled={date > today}
-        onClick={() => {
-          selectDate(date);
-          onSelect();
-        }}
+        onClick={() => onSelect(date)}
+        onKeyDown={handleKeyDown}
       >
         <span
           className="calendar__shade"
-          style={{ opacity: (MAX_SHADE_OPACITY * count) / maxCount }}
+          style={{ opacity: (MAX_SHADE_OPACITY * getCount(date)) / maxCount }}
         />
         {formatDayOfMonth(date)}
-        <small>{count || '–'}</small>
+        <small>{date <= today && formatDayCount(date, archive)}</small>
       </button>
     );
   }
 
   return (
     <div className="calendar">
-      <div className="calendar__header">
-        <IconButton
-          icon={faAngleLeft}
-          label="Previous month"
-          disabled={monthStart <= ARCHIVE_START_DATE}
-          onClick={() => setMonthStart(getMonthStart(monthStart, -1))}
-        />
-        <div className="calendar__month">
-          <select
-            aria-label="Month"
-            className="button"
-            value={monthStart}
-            onChange={({ target }) => setMonthStart(target.value)}
-          >
-            {months.map(({ startDate }) => (
-              <option key={startDate} value={startDate}>
-                {formatMonthAndYear(startDate)}
-              </option>
-            ))}
-          </select>
-          <Icon icon={faCaretDown} size={14} />
-        </div>
-        <IconButton
-          icon={faAngleRight}
-          label="Next month"
-          disabled={monthStart >= getMonthStart(today)}
-          onClick={() => setMonthStart(getMonthStart(monthStart, 1))}
-        />
-      </div>
+      <MonthStepper months={months} monthStart={monthStart} onChange={setActiveDate} />
       <div className="calendar__grid">
         {weeks[0]?.map((date) => (
           <span key={date} aria-hidden className="metadata">
@@ -89,7 +74,7 @@ export function MonthCalendar({ archive, selectedDate, onSelect }: MonthCalendar
         ))}
         {weeks.flat().map(renderDay)}
       </div>
-      <p className="metadata">Brighter days have more reports. Days are UTC.</p>
+      <p className="calendar__note metadata">Brighter days have more reports. Days are UTC.</p>
     </div>
   );
 }

@@ -65,6 +65,12 @@
   font-weight: 700;
   text-align: center;
 
+  /* The count is not known yet. */
+  &:empty {
+    height: 1.125rem;
+    background: var(--color-group);
+  }
+
   [data-has-events='true'] > & {
     background: var(--tint-accent);
     color: var(--color-accent);

@@ -5,8 +5,8 @@ import type { CSSProperties, ReactNode } from 'react';
 import type { UtcDate } from '@/models/calendar';
 import { formatDayOfMonth, formatMonthAndYear, formatWeekday } from '@/models/timeFormat';
 
-import type { ArchiveMonth } from '../data/archive';
-import { type DatePickerProps, formatDayLabel, selectDate } from './datePicker';
+import { type ArchiveMonth, getEventCount } from '../data/archive';
+import { type DatePickerProps, formatDayCount, formatDayLabel, selectDate } from './datePicker';
 
 interface RailMonthProps extends DatePickerProps {
   month: ArchiveMonth;
@@ -33,12 +33,12 @@ export function RailMonth({ archive, selectedDate, month, style }: RailMonthProp
             aria-label={formatDayLabel(date, archive)}
             aria-selected={date === selectedDate}
             className="rail-day hoverable"
-            data-has-events={archive.countsByDate.has(date)}
+            data-has-events={Boolean(getEventCount(archive, date))}
             onClick={() => selectDate(date)}
           >
             {formatWeekday(date)}
             <span className="rail-day__number">{formatDayOfMonth(date)}</span>
-            <span className="rail-day__count">{archive.countsByDate.get(date) ?? '–'}</span>
+            <span className="rail-day__count">{formatDayCount(date, archive)}</span>
           </div>
         ))}
       </div>

@@ -1,11 +1,16 @@
 /** Every function rejects on a timeout, a network error, an unexpected status or a malformed body. */
-import type { DayIndexEntry, ReportedEvent } from '@/models/api';
+import type { DayIndexEntry, Front, ReportedEvent } from '@/models/api';
 import {
   type EventLookup,
   parseDayIndex,
   parseEventLookup,
   parseEvents,
+  parseFeed,
 } from '@/models/apiParsing';
+import { MINUTE_MS } from '@/models/calendar';
+
+/** How often an open page asks for newly published events. */
+export const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -18,6 +23,11 @@ async function fetchJson(
     throw new Error(`GET ${path} returned status ${response.status}`);
   }
   return { status: response.status, body: await response.json() };
+}
+
+export async function fetchFronts(): Promise<Front[]> {
+  const { body } = await fetchJson('/feed');
+  return parseFeed(body, console.warn).fronts;
 }
 
 export async function fetchDayIndex(): Promise<DayIndexEntry[]> {

@@ -11,9 +11,8 @@ export interface Archive {
   /** Every day from the start of the archive to today. */
   dates: UtcDate[];
   months: ArchiveMonth[];
-  countsByDate: Map<UtcDate, number>;
-  /** False until the index has loaded. Until then, a day without a count may have events. */
-  hasCounts: boolean;
+  /** The days that have events, or null until the index has loaded. */
+  countsByDate: Map<UtcDate, number> | null;
 }
 
 export function buildArchive(dayIndex: DayIndexEntry[] | undefined, today: UtcDate): Archive {
@@ -23,6 +22,17 @@ export function buildArchive(dayIndex: DayIndexEntry[] | undefined, today: UtcDa
     if (date.endsWith('-01')) months.push({ startDate: date, dates: [] });
     months.at(-1)?.dates.push(date);
   }
-  const countsByDate = new Map(dayIndex?.map(({ date, count }) => [date, count]));
-  return { today, dates, months, countsByDate, hasCounts: dayIndex !== undefined };
+  const countsByDate = dayIndex ? new Map(dayIndex.map(({ date, count }) => [date, count])) : null;
+  return { today, dates, months, countsByDate };
+}
+
+/** Returns null until the index has loaded, so that an unknown count never reads as zero. */
+export function getEventCount({ countsByDate }: Archive, date: UtcDate): number | null {
+  return countsByDate && (countsByDate.get(date) ?? 0);
+}
+
+export function findPreviousDateWithEvents(archive: Archive, date: UtcDate): UtcDate | undefined {
+  return archive.dates.findLast(
+    (candidate) => candidate < date && getEventCount(archive, candidate),
+  );
 }

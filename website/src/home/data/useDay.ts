@@ -2,14 +2,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { ReportedEvent } from '@/models/api';
-import { getDefaultDate, getUtcDate, MINUTE_MS, type UtcDate } from '@/models/calendar';
+import { getDefaultDate, getUtcDate, type UtcDate } from '@/models/calendar';
 
-import { fetchDay, fetchDayIndex } from './apiClient';
+import { fetchDay, fetchDayIndex, REFRESH_INTERVAL_MS } from './apiClient';
 import { type Archive, buildArchive } from './archive';
 
 export const DAY_QUERY_KEY = 'day';
 
-const INDEX_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const PAGE_LOAD_TIME_MS = Date.now();
 const NO_EVENTS: ReportedEvent[] = [];
 
@@ -27,7 +26,7 @@ export function useDay(requestedDate: string | null, isDeferred: boolean): Day {
   const indexQuery = useQuery({
     queryKey: ['dayIndex'],
     queryFn: fetchDayIndex,
-    refetchInterval: INDEX_REFRESH_INTERVAL_MS,
+    refetchInterval: REFRESH_INTERVAL_MS,
   });
   const dayIndex = indexQuery.data;
   const today = getUtcDate(Math.max(PAGE_LOAD_TIME_MS, indexQuery.dataUpdatedAt));

@@ -3,28 +3,33 @@ import './CopyLinkButton.css';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { buildShareUrl } from '@/models/links';
 
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 
-const LABELS_BY_STATUS = {
-  idle: 'Copy link',
-  pending: 'Copy link',
-  success: 'Copied',
-  error: 'Couldn’t copy',
-};
+const RESULT_DURATION_MS = 4000;
 
 export function CopyLinkButton({ eventId }: { eventId: string }): ReactNode {
-  const { status, mutate: copyLink } = useMutation({
+  const { isSuccess, isError, mutate, reset } = useMutation({
     mutationFn: () => navigator.clipboard.writeText(buildShareUrl(location.origin, eventId)),
     networkMode: 'always',
   });
+
+  useEffect(() => {
+    if (!isSuccess && !isError) return undefined;
+    const timer = setTimeout(reset, RESULT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isSuccess, isError, reset]);
+
   return (
-    <button aria-live="polite" className="copy-link button" onClick={() => copyLink()}>
-      <Icon icon={status === 'success' ? faCheck : faLink} size={14} />
-      {LABELS_BY_STATUS[status]}
-    </button>
+    <div className="copy-link">
+      <IconButton icon={isSuccess ? faCheck : faLink} label="Copy link" onClick={() => mutate()} />
+      <p role="status">
+        {isSuccess && <span className="tooltip">Link copied</span>}
+        {isError && <span className="tooltip">Couldn’t copy. Use the address bar.</span>}
+      </p>
+    </div>
   );
 }

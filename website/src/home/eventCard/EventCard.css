@@ -2,18 +2,19 @@
   display: grid;
   grid-template-columns: 100%;
   gap: 14px;
-  padding: 4px 20px 16px;
+  padding: 16px 20px;
+  container-type: inline-size;
 }
 
 .event-card__header {
-  --size-badge: clamp(45px, 14vw, 56px);
+  --size-badge: clamp(45px, 16cqw, 56px);
 
   display: flex;
   align-items: center;
   gap: 14px;
 
   h2 {
-    font-size: clamp(1.0625rem, 5vw, 1.25rem);
+    font-size: clamp(1.0625rem, 5.6cqw, 1.25rem);
     line-height: 1.3;
   }
 }
@@ -25,14 +26,14 @@
   gap: 6px 10px;
 
   .severity-bar {
-    width: min(88px, 20vw);
+    width: min(88px, 24cqw);
   }
 }
 
 .event-card__times {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px min(36px, 6vw);
+  gap: 8px min(36px, 6cqw);
 }
 
 .event-card__correction {

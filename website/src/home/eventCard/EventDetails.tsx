@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 
 import { StatusMessage } from '../../components/StatusMessage';
 import type { EventLookupState } from '../data/useEventLookup';
-import { CopyLinkButton } from './CopyLinkButton';
 import { EventActions } from './EventActions';
 import { EventCard, EventCardSkeleton } from './EventCard';
 
@@ -21,8 +20,7 @@ export function EventDetails({ lookup, onReplay }: EventDetailsProps): ReactNode
     case 'found':
       return (
         <>
-          <CopyLinkButton eventId={lookup.event.id} />
-          <div className="panel__scroller">
+          <div key={lookup.event.id} className="panel__scroller">
             <EventCard event={lookup.event} />
           </div>
           <EventActions event={lookup.event} onReplay={onReplay} />

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { formatDate, formatWeekday } from '@/models/timeFormat';
 
 import { StatusMessage } from '../../components/StatusMessage';
-import { formatEventCount } from '../archive/datePicker';
 import type { Day } from '../data/useDay';
 import { getDayMessage } from '../dayMessage';
+import { formatEventCount } from '../formatEventCount';
 import { EventList, EventListSkeleton } from './EventList';
 
 interface DayListProps {

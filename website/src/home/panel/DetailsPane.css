@@ -1,17 +1,26 @@
 .details-pane {
-  position: relative;
   outline: none;
+}
+
+.details-pane__header {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  padding: 4px 6px 4px 8px;
+  border-bottom: 1px solid var(--color-separator);
+  background: var(--color-screen);
 }
 
 .details-pane__back {
   display: flex;
-  flex: none;
   align-items: center;
-  align-self: start;
   gap: 6px;
   min-height: var(--size-touch-target);
-  margin: 6px 8px 0;
-  padding-inline: 8px;
+  margin-right: auto;
+  padding-inline: 8px 4px;
   border-radius: var(--radius-card);
   outline-offset: -2px;
   font-size: 0.875rem;

@@ -13,39 +13,50 @@ import { buildDayPath } from '../homeRoute';
 
 interface DetailsPaneProps {
   label: string;
-  /** The day that the back link and Escape return to. */
+  /** The day that the back link and Escape return to. With null, they open the latest day. */
   date: UtcDate | null;
+  /** Shown beside the back link. */
+  headerControls?: ReactNode;
   children: ReactNode;
 }
 
 /** Covers the day's list. It takes the focus, and hands it back to its opener when it closes. */
-export function DetailsPane({ label, date, children }: DetailsPaneProps): ReactNode {
+export function DetailsPane({
+  label,
+  date,
+  headerControls,
+  children,
+}: DetailsPaneProps): ReactNode {
   const paneRef = useRef<HTMLElement>(null);
   const dayPath = buildDayPath(date);
 
   useEffect(() => {
     const opener = document.activeElement;
-    paneRef.current?.focus();
+    paneRef.current?.focus({ preventScroll: true });
     return () => {
       const isFocusLost = document.activeElement === document.body;
       if (isFocusLost && opener instanceof HTMLElement) opener.focus();
     };
   }, []);
 
+  useEffect(() => {
+    function closeOnEscape({ key }: KeyboardEvent): void {
+      if (key === 'Escape' && !document.querySelector('dialog[open]')) navigate(dayPath);
+    }
+    document.addEventListener('keydown', closeOnEscape);
+    return () => document.removeEventListener('keydown', closeOnEscape);
+  }, [dayPath]);
+
   return (
-    <section
-      ref={paneRef}
-      aria-label={label}
-      tabIndex={-1}
-      className="details-pane"
-      onKeyDown={({ key }) => {
-        if (key === 'Escape') navigate(dayPath);
-      }}
-    >
-      <Link href={dayPath} className="details-pane__back text-link">
-        <Icon icon={faAngleLeft} size={14} />
-        {date ? `All of ${formatDate(date)}` : 'Latest events'}
-      </Link>
+    <section ref={paneRef} aria-label={label} tabIndex={-1} className="details-pane">
+      <div className="details-pane__header">
+        <Link href={dayPath} className="details-pane__back text-link">
+          <Icon icon={faAngleLeft} size={14} />
+          <span className="visually-hidden">Back to</span>{' '}
+          {date ? formatDate(date) : 'Latest events'}
+        </Link>
+        {headerControls}
+      </div>
       {children}
     </section>
   );

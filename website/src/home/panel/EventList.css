@@ -41,13 +41,10 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 4px 8px;
+}
 
-  > :last-child {
-    flex: 1 1 9rem;
-    overflow: hidden;
-    text-overflow: ellipsis;
-    white-space: nowrap;
-  }
+.event-row__note {
+  flex-basis: 100%;
 }
 
 .event-row__badge {

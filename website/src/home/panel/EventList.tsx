@@ -15,7 +15,7 @@ import { KindBadge } from '../../components/KindBadge';
 import { SeverityBar } from '../../components/SeverityBar';
 import { buildEventPath } from '../homeRoute';
 
-const SKELETON_ROW_COUNT = 3;
+const SKELETON_ROW_COUNT = 5;
 
 interface EventListProps {
   events: ReportedEvent[];
@@ -42,7 +42,7 @@ function EventRow({ event, isCurrent }: { event: ReportedEvent; isCurrent: boole
   const [source] = event.sources;
   const details = [
     hasReportedTime(event) && formatUtcClockTime(Date.parse(event.occurredAt)),
-    hasCoordinates(event) ? source?.outlet : 'Location not reported',
+    source?.outlet,
   ];
   return (
     <li
@@ -56,6 +56,9 @@ function EventRow({ event, isCurrent }: { event: ReportedEvent; isCurrent: boole
           <span className="event-row__details metadata">
             <span className="tag">{FRONT_NAMES[event.theater]}</span>
             <span>{details.filter(Boolean).join(' · ')}</span>
+            {!hasCoordinates(event) && (
+              <span className="event-row__note">Location not reported</span>
+            )}
           </span>
         </span>
         <span className="event-row__badge">

@@ -2,33 +2,8 @@
   display: flex;
   flex-direction: column;
   min-height: 0;
-  overflow: hidden;
+  overflow: clip;
   background: var(--color-screen);
-
-  @media (height < 500px) {
-    .footer {
-      display: none;
-    }
-  }
-}
-
-.panel__banner {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  padding: 2px 20px;
-  background: var(--color-banner-fill);
-  color: var(--color-banner-text);
-  font-size: 0.8125rem;
-
-  span {
-    flex: 1;
-  }
-
-  button {
-    min-height: var(--size-touch-target);
-    font-weight: 600;
-  }
 }
 
 /* The list stays in place under the details, so that it keeps its scroll position. */
@@ -50,7 +25,7 @@
 }
 
 .panel__heading {
-  padding: 4px 20px 8px;
+  padding: 14px 20px 4px;
 }
 
 .panel__scroller {

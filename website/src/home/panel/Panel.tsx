@@ -3,10 +3,11 @@ import './Panel.css';
 import { faEarthAfrica } from '@fortawesome/free-solid-svg-icons/faEarthAfrica';
 import type { ReactNode } from 'react';
 
-import { Footer } from '../../components/Footer';
-import { Icon } from '../../components/Icon';
-import { formatEventCount } from '../archive/datePicker';
+import { Banner } from '../../components/Banner';
+import { CopyLinkButton } from '../eventCard/CopyLinkButton';
 import { EventDetails } from '../eventCard/EventDetails';
+import { EventStepper } from '../eventCard/EventStepper';
+import { formatEventCount } from '../formatEventCount';
 import type { HomeState } from '../useHomeState';
 import { DayList } from './DayList';
 import { DetailsPane } from './DetailsPane';
@@ -17,16 +18,21 @@ export function Panel({ state, hasGlobe }: { state: HomeState; hasGlobe: boolean
   const { day, lookup, selectedEvent, clusterEvents, replay } = state;
   const hasCluster = !lookup && clusterEvents.length > 0;
   const clusterTitle = `${formatEventCount(clusterEvents.length)} here`;
+  const eventControls = selectedEvent && (
+    <>
+      <EventStepper events={day.events} eventId={selectedEvent.id} />
+      <CopyLinkButton key={selectedEvent.id} eventId={selectedEvent.id} />
+    </>
+  );
+
   return (
     <main className="panel">
       {!hasGlobe && (
-        <p role="status" className="panel__banner label">
-          <Icon icon={faEarthAfrica} />
-          <span>The globe couldn’t start. Showing the list.</span>
-          <button className="text-link" onClick={() => location.reload()}>
-            Retry globe
-          </button>
-        </p>
+        <Banner
+          icon={faEarthAfrica}
+          message="The globe isn’t available, so this is the list."
+          action={{ label: 'Retry globe', onClick: () => location.reload() }}
+        />
       )}
       <div className="panel__stack">
         <DayList
@@ -35,7 +41,11 @@ export function Panel({ state, hasGlobe }: { state: HomeState; hasGlobe: boolean
           isCovered={lookup !== null || hasCluster}
         />
         {lookup && (
-          <DetailsPane key={selectedEvent?.id} label="Event" date={day.date}>
+          <DetailsPane
+            label="Event"
+            date={selectedEvent && day.date}
+            headerControls={eventControls}
+          >
             <EventDetails lookup={lookup} onReplay={hasGlobe ? replay.restartReplay : undefined} />
           </DetailsPane>
         )}
@@ -48,7 +58,6 @@ export function Panel({ state, hasGlobe }: { state: HomeState; hasGlobe: boolean
           </DetailsPane>
         )}
       </div>
-      <Footer />
     </main>
   );
 }

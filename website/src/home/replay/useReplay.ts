@@ -23,6 +23,7 @@ export interface Replay {
   restartReplay: () => void;
   toggleReplay: () => void;
   seekReplay: (positionMs: number) => void;
+  pauseReplay: () => void;
   stopReplay: () => void;
 }
 
@@ -82,6 +83,7 @@ export function useReplay(
     restartReplay: () => setPlayback(startPlayback(eventId, Date.now())),
     toggleReplay: () => setPlayback(togglePlayback(playbackOrStart, Date.now())),
     seekReplay: (positionMs) => setPlayback(seekPlayback(playbackOrStart, positionMs)),
+    pauseReplay: () => setPlayback(playback && pausePlayback(playback, Date.now())),
     stopReplay: () => setPlayback(null),
   };
 }

@@ -7,13 +7,13 @@ import type { ReactNode } from 'react';
 
 import { hasCoordinates } from '@/models/eventGeometry';
 
-import { Icon } from '../components/Icon';
-import { IconButton } from '../components/IconButton';
-import type { StatusMessageProps } from '../components/StatusMessage';
-import { getDayMessage } from './dayMessage';
-import { ReplayBar } from './replay/ReplayBar';
-import { ReplayCaption } from './replay/ReplayCaption';
-import type { HomeState } from './useHomeState';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import type { StatusMessageProps } from '../../components/StatusMessage';
+import { getDayMessage } from '../dayMessage';
+import { ReplayBar } from '../replay/ReplayBar';
+import { ReplayCaption } from '../replay/ReplayCaption';
+import type { HomeState } from '../useHomeState';
 
 export type ViewMode = 'globe' | 'list';
 
@@ -52,13 +52,13 @@ export function MapControls({ state, viewMode, onViewModeChange }: MapControlsPr
             <IconButton
               icon={faEarthAfrica}
               label="Map view"
-              aria-pressed={viewMode === 'globe'}
+              isPressed={viewMode === 'globe'}
               onClick={() => onViewModeChange('globe')}
             />
             <IconButton
               icon={faListUl}
               label="List view"
-              aria-pressed={viewMode === 'list'}
+              isPressed={viewMode === 'list'}
               onClick={showList}
             />
           </div>

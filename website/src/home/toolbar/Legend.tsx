@@ -8,7 +8,7 @@ import { HARDWARE_NAMES, KIND_NAMES, STAGE_NAMES } from '@/constants/vocabulary'
 import { EVENT_KINDS, HARDWARE_TYPES } from '@/models/api';
 import { STAGE_TYPES } from '@/models/eventGeometry';
 
-import { FlightPathGlyph, Glyph, HardwareGlyph, StageGlyph } from '../components/glyphs';
+import { FlightPathGlyph, Glyph, HardwareGlyph, StageGlyph } from '../../components/glyphs';
 
 interface LegendSection {
   title: string;
@@ -48,7 +48,7 @@ const SECTIONS: LegendSection[] = [
       label: KIND_NAMES[kind],
       glyph: <Glyph path={KIND_GLYPHS[kind]} color={colors.accent} />,
     })),
-    note: 'A badge’s colour shows severity, from yellow (1) to red (5).',
+    note: 'Colour shows severity, from yellow (1) to red (5).',
   },
 ];
 

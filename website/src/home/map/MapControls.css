@@ -56,7 +56,7 @@
   }
 }
 
-@media (width >= 760px) {
+@media (width >= 40em) {
   .map-controls {
     padding: 8px 16px 16px;
   }

@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 
 import type { EventScene } from '@/models/eventScene';
 
-import type { Globe } from '../globe/createGlobe';
-import { useReducedMotion } from './useReducedMotion';
+import type { Globe } from '../../globe/createGlobe';
+import { useReducedMotion } from '../useReducedMotion';
 import { useViewInsets } from './useViewInsets';
 
 interface GlobeViewProps extends Omit<EventScene, 'insets'> {
@@ -13,7 +13,7 @@ interface GlobeViewProps extends Omit<EventScene, 'insets'> {
   onFailure: () => void;
 }
 
-/** Draws the globe behind the whole page, and frames events in the area that no control covers. */
+/** Draws the globe behind the controls, and frames events in the viewport that they leave free. */
 export function GlobeView({
   events,
   selectedEventId,
@@ -25,7 +25,7 @@ export function GlobeView({
   const viewportRef = useRef<HTMLDivElement>(null);
   const [globe, setGlobe] = useState<Globe | null>(null);
   const [isReady, setIsReady] = useState(false);
-  const insets = useViewInsets(viewportRef);
+  const insets = useViewInsets(containerRef, viewportRef);
   const isMotionReduced = useReducedMotion();
 
   const handleTap = useEffectEvent(onTapEvents);
@@ -39,7 +39,7 @@ export function GlobeView({
     let isCancelled = false;
 
     async function loadGlobe(): Promise<void> {
-      const { createGlobe } = await import('../globe/createGlobe');
+      const { createGlobe } = await import('../../globe/createGlobe');
       if (isCancelled || !containerRef.current) return;
       createdGlobe = createGlobe(containerRef.current, {
         onReady: () => setIsReady(true),
