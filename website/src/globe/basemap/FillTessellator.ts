@@ -46,7 +46,8 @@ export class FillTessellator {
 
   private addVertex({ x, y }: Point, styleIndex: number): Vertex {
     const index = this.positions.length / 3;
-    projectTilePoint(this.tileId, { x, y }).toArray(this.positions, this.positions.length);
+    const position = projectTilePoint(this.tileId, { x, y });
+    this.positions.push(position.x, position.y, position.z);
     this.tilePoints.push(x, y, styleIndex, 0);
     return { x, y, index };
   }

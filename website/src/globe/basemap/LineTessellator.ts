@@ -1,4 +1,4 @@
-import type { Vector3 } from 'three';
+import type { Vector3Like } from 'three';
 
 import { TILE_EXTENT, type TileId } from '@/constants/basemap';
 import type { Point } from '@/models/map/mercator';
@@ -10,6 +10,11 @@ import { projectTilePoint } from './tileProjection';
 const MIN_JOIN_COSINE = 0.4;
 const MAX_INT8 = 127;
 
+/** A unit vector, and its length before it was normalized. */
+interface Direction extends Vector3Like {
+  length: number;
+}
+
 /** Turns the lines of one tile into triangle strips, which the vertex shader widens. */
 export class LineTessellator {
   private readonly positions: number[] = [];
@@ -20,21 +25,20 @@ export class LineTessellator {
 
   addLine(points: Point[], styleIndex: number, isDashed: boolean): void {
     const positions = points.map((point) => projectTilePoint(this.tileId, point));
-    let incoming: Vector3 | undefined;
+    let incoming: Direction | undefined;
     let dashDistance = 0;
     positions.forEach((position, index) => {
-      const segment = isSegmentDrawn(points[index], points[index + 1])
-        ? positions[index + 1]?.clone().sub(position)
-        : undefined;
-      const outgoing = segment?.clone().normalize();
-      const isJoined = incoming && outgoing && incoming.dot(outgoing) > MIN_JOIN_COSINE;
+      const next = positions[index + 1];
+      const isDrawn = next && isSegmentDrawn(points[index], points[index + 1]);
+      const outgoing = isDrawn ? getDirection(position, next) : undefined;
+      const joinTangent = incoming && outgoing && getJoinTangent(incoming, outgoing);
       if (incoming) {
-        const tangent = isJoined ? incoming.add(outgoing).normalize() : incoming;
-        this.addVertexPair(position, tangent, dashDistance, styleIndex);
+        this.addVertexPair(position, joinTangent ?? incoming, dashDistance, styleIndex);
         this.connectLastPairs();
       }
-      if (outgoing && !isJoined) this.addVertexPair(position, outgoing, dashDistance, styleIndex);
-      if (segment && isDashed) dashDistance += segment.length();
+      if (outgoing && !joinTangent)
+        this.addVertexPair(position, outgoing, dashDistance, styleIndex);
+      if (outgoing && isDashed) dashDistance += outgoing.length;
       incoming = outgoing;
     });
   }
@@ -50,8 +54,8 @@ export class LineTessellator {
   }
 
   private addVertexPair(
-    position: Vector3,
-    { x, y, z }: Vector3,
+    position: Vector3Like,
+    { x, y, z }: Vector3Like,
     dashDistance: number,
     styleIndex: number,
   ): void {
@@ -65,6 +69,21 @@ export class LineTessellator {
     const first = this.positions.length / 4 - 4;
     this.indices.push(first, first + 1, first + 2, first + 1, first + 2, first + 3);
   }
+}
+
+function normalizeVector(x: number, y: number, z: number): Direction {
+  const length = Math.sqrt(x * x + y * y + z * z);
+  return { x: x / length, y: y / length, z: z / length, length };
+}
+
+function getDirection(start: Vector3Like, end: Vector3Like): Direction {
+  return normalizeVector(end.x - start.x, end.y - start.y, end.z - start.z);
+}
+
+/** Returns the mean of two directions, or undefined when the turn is too sharp for a join. */
+function getJoinTangent(a: Direction, b: Direction): Direction | undefined {
+  const cosine = a.x * b.x + a.y * b.y + a.z * b.z;
+  return cosine > MIN_JOIN_COSINE ? normalizeVector(a.x + b.x, a.y + b.y, a.z + b.z) : undefined;
 }
 
 /** Omits segments in the tile's buffer, which include the edges along which a polygon was cut. */

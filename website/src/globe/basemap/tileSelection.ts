@@ -1,4 +1,4 @@
-import { Frustum, Sphere } from 'three';
+import { Frustum, Sphere, Vector3 } from 'three';
 
 import { hasBasemapTile, TILE_EXTENT, type TileId } from '@/constants/basemap';
 
@@ -53,7 +53,7 @@ function createNode(id: TileId): TileNode {
   );
   const cells = centers.flatMap((x) =>
     centers.map((y) => {
-      const center = projectTilePoint(id, { x, y });
+      const center = new Vector3().copy(projectTilePoint(id, { x, y }));
       const cornerDistances = [y - halfCellSize, y + halfCellSize].map((cornerY) =>
         center.distanceTo(projectTilePoint(id, { x: x + halfCellSize, y: cornerY })),
       );

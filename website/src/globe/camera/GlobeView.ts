@@ -21,7 +21,7 @@ export interface CameraPose extends Coordinates {
 /** Between these distances pitch and bearing fade out, so the whole planet is always north up. */
 const FULL_TILT_DISTANCE = 1.1;
 const ZERO_TILT_DISTANCE = 4.2;
-const ORBIT_DISTANCE = 1.9;
+export const ORBIT_DISTANCE = 1.9;
 
 const scratchVector = new Vector3();
 
@@ -47,7 +47,7 @@ export class GlobeView {
     const tilt = 1 - MathUtils.smoothstep(pose.distance, FULL_TILT_DISTANCE, ZERO_TILT_DISTANCE);
     this.focalLength = getFocalLength(viewport);
     this.scale = this.focalLength / pose.distance;
-    this.isOrbit = pose.distance > ORBIT_DISTANCE;
+    this.isOrbit = pose.distance >= ORBIT_DISTANCE;
     this.pitchRadians = MathUtils.degToRad(pose.pitch * tilt);
     this.bearingRadians = MathUtils.degToRad(pose.bearing * tilt);
 

@@ -11,28 +11,30 @@ export interface FrameSubject {
   points: Vector3[];
   /** The least ground distance across the longer side of the frame. */
   minSpanKm: number;
-  bearing: number;
+  pitch: number;
+  bearing?: number;
+  /** The least camera distance, in Earth radii. */
+  minDistance?: number;
 }
 
-const FRAME_PITCH = 44;
-const FRAME_PADDING_RATIO = 0.12;
+const FRAME_PADDING_RATIO = 0.15;
 const MIN_FRAME_PADDING_PX = 44;
 const FIT_ITERATION_COUNT = 14;
-const MIN_FACING = 0.2;
+const MIN_FACING = 0.3;
 /** The least angle between a flight and the line of sight. Seen end on, an arc is a line. */
 const MIN_CROSSING_ANGLE = 55;
 
 /** Returns the closest pose that shows subject inside the uncovered area of viewport. */
 export function frameSubject(subject: FrameSubject, viewport: Viewport): CameraPose {
-  const { points, minSpanKm, bearing } = subject;
+  const { points, minSpanKm, pitch, bearing = 0 } = subject;
   const area = getUncoveredArea(viewport);
   const frameSize = new Vector2(subtractPadding(area.width), subtractPadding(area.height));
   const maxScale = Math.max(frameSize.x, frameSize.y) / (minSpanKm / EARTH_RADIUS_KM);
-  const minDistance = getFocalLength(viewport) / maxScale;
+  const minDistance = Math.max(subject.minDistance ?? 0, getFocalLength(viewport) / maxScale);
   let pose: CameraPose = {
     ...convertToCoordinates(points.reduce((sum, point) => sum.add(point), new Vector3())),
     distance: clampDistance(Infinity, viewport),
-    pitch: FRAME_PITCH,
+    pitch,
     bearing,
     anchor: { x: area.x, y: area.y },
   };

@@ -1,15 +1,12 @@
-/** World space: the Earth is the unit sphere, +y is north and +z is 0° N 0° E. */
 import { MathUtils, Vector3 } from 'three';
 
 import type { Coordinates } from '@/models/eventGeometry';
 
+import { convertToCartesian } from './cartesian';
+
 /** Returns the point altitude Earth radii above the coordinates. */
-export function convertToVector({ lat, lon }: Coordinates, altitude = 0): Vector3 {
-  return new Vector3().setFromSphericalCoords(
-    1 + altitude,
-    MathUtils.degToRad(90 - lat),
-    MathUtils.degToRad(lon),
-  );
+export function convertToVector(coordinates: Coordinates, altitude = 0): Vector3 {
+  return new Vector3().copy(convertToCartesian(coordinates)).multiplyScalar(1 + altitude);
 }
 
 export function convertToCoordinates({ x, y, z }: Vector3): Coordinates {

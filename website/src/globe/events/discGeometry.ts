@@ -45,9 +45,12 @@ export function buildDiscGeometry(models: EventModel[]): BufferGeometry {
   return builder.buildGeometry();
 }
 
-function listDiscs({ event, path }: EventModel, marker: Marker): Disc[] {
-  const area = { type: DISC_TYPES.ESTIMATED_AREA, delayMs: 0, durationMs: 400, radiusPx: 20 };
-  if (marker.type === 'hardware') return marker.isEstimated ? [area] : [];
+function listDiscs({ event, path, markers }: EventModel, marker: Marker): Disc[] {
+  const area = { type: DISC_TYPES.ESTIMATED_AREA, delayMs: 0, durationMs: 400, radiusPx: 22 };
+  if (marker.type === 'hardware') {
+    const isFirstInArea = markers.find((other) => isSameArea(other, marker)) === marker;
+    return marker.isEstimated && isFirstInArea ? [area] : [];
+  }
 
   const glowRadiusPx = marker.type === 'impact' ? 20 + 4 * event.severity : 22;
   const glow = { type: DISC_TYPES.GLOW, delayMs: 0, durationMs: 1200, radiusPx: glowRadiusPx };
@@ -72,4 +75,8 @@ function listDiscs({ event, path }: EventModel, marker: Marker): Disc[] {
     });
   }
   return discs;
+}
+
+function isSameArea(marker: Marker, other: Marker): boolean {
+  return marker.position.angleTo(other.position) < ESTIMATED_AREA_RADIUS;
 }

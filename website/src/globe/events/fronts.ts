@@ -1,7 +1,7 @@
 import type { Vector3 } from 'three';
 
 import { FRONT_IDS, type FrontId, type ReportedEvent } from '@/models/api';
-import type { Coordinates } from '@/models/eventGeometry';
+import { type Coordinates, getEventStages } from '@/models/eventGeometry';
 
 import { convertToVector } from '../camera/sphere';
 
@@ -29,7 +29,7 @@ export function summarizeFronts(events: ReportedEvent[]): FrontSummary[] {
     const center = convertToVector(FRONT_CENTERS[id]);
     const frontEvents = events.filter((event) => event.theater === id);
     const [position = center] = frontEvents
-      .flatMap((event) => event.impact ?? event.interception ?? event.launch ?? [])
+      .flatMap(getEventStages)
       .map((coordinates) => convertToVector(coordinates))
       .sort((a, b) => a.distanceTo(center) - b.distanceTo(center));
     return { id, eventCount: frontEvents.length, position };

@@ -17,7 +17,9 @@ flat out float vProgress;
 
 void main() {
   float pixelSize = projectPoint(position).w / uFocalLength;
-  float radius = max(shape.y * pixelSize, shape.z);
+  // From orbit, discs at full size would cover whole countries.
+  float sizeRatio = isFocused(timing.x) ? 1.0 : mix(0.42, 0.9, smoothstep(200.0, 1600.0, uScale));
+  float radius = max(shape.y * sizeRatio * pixelSize, shape.z);
   vec3 east = normalize(vec3(position.z, 0.0, -position.x));
   vec3 north = cross(position, east);
 

@@ -92,6 +92,11 @@ export class SymbolLayout {
     this.symbolIndex.insert(this.getSymbolBox(symbol, 0));
   }
 
+  addTarget(target: TapTarget): void {
+    this.addSymbol(target.symbol);
+    this.targets.push(target);
+  }
+
   reservePath(positions: Vector3Like[]): void {
     const points = positions.map((position) => this.projectVisiblePoint(position));
     const boxes = points.flatMap((start, index) => {
@@ -107,8 +112,12 @@ export class SymbolLayout {
   hasSpaceFor(symbol: MapSymbol, marginPx = 1): boolean {
     return (
       isUncovered(this.getSymbolBox(symbol, EDGE_MARGIN_PX), this.view.viewport) &&
-      !this.symbolIndex.collides(this.getSymbolBox(symbol, marginPx))
+      !this.overlapsSymbol(symbol, marginPx)
     );
+  }
+
+  overlapsSymbol(symbol: MapSymbol, marginPx = 0): boolean {
+    return this.symbolIndex.collides(this.getSymbolBox(symbol, marginPx));
   }
 
   crossesPath(symbol: MapSymbol): boolean {

@@ -4,21 +4,27 @@ import type { SymbolImage } from './SymbolAtlas';
 import { drawText, measureText, type TextLine, type TextStyle } from './text';
 
 const LINE_HEIGHT_PX = 14;
-const MAX_LINE_COUNT = 2;
+const MAX_LINE_COUNT = 3;
+/** At most 24 characters and the separator after them. */
+const WORD_PATTERN = /[^\s-]{1,24}[\s-]{0,3}/gu;
 
 const CHIP_HEIGHT_PX = 26;
 const CHIP_PADDING_PX = 9;
 const BADGE_MARGIN_PX = 4;
 const BADGE_HEIGHT_PX = CHIP_HEIGHT_PX - 2 * BADGE_MARGIN_PX;
 
-/** Breaks text into lines of at most maxLength characters, and ends a longer text with "…". */
+/** Breaks text after spaces and hyphens into lines of about maxLength, and truncates it with "…". */
 export function wrapText(text: string, style: TextStyle, maxLength: number): TextLine[] {
   if (text.length <= maxLength) return [{ ...style, text }];
-  const linePattern = new RegExp(`\\S.{0,${maxLength - 1}}(?=\\s|$)|\\S{${maxLength}}`, 'gu');
-  const lines = text.match(linePattern) ?? [];
+  const lines: string[] = [];
+  for (const word of text.match(WORD_PATTERN) ?? []) {
+    const extendedLine = `${lines.at(-1)}${word}`;
+    if (lines.length === 0 || extendedLine.trimEnd().length > maxLength) lines.push(word);
+    else lines[lines.length - 1] = extendedLine;
+  }
   return lines.slice(0, MAX_LINE_COUNT).map((line, index) => {
     const isTruncated = index === MAX_LINE_COUNT - 1 && lines.length > MAX_LINE_COUNT;
-    return { ...style, text: isTruncated ? `${line}…` : line };
+    return { ...style, text: line.trimEnd() + (isTruncated ? '…' : '') };
   });
 }
 

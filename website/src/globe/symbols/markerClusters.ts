@@ -10,14 +10,16 @@ import type { MarkerTarget, SymbolLayout } from './SymbolLayout';
 /** One marker on the screen. It stays on its first event's position, never on an average. */
 export type MarkerCluster = Box & Pick<MarkerTarget, 'marker' | 'models'>;
 
-const MAIN_MARKER_SPACING_PX = 29;
-const SECONDARY_MARKER_SPACING_PX = 23;
+const CLUSTER_SPACING_PX = 29;
+/** More than half a touch target, so that no button covers the centre of another. */
+const GLYPH_SPACING_PX = 23;
 
 /**
  * Merges the stage markers that would overlap on the screen. The focused event keeps all of its
  * own. Any other event's main marker is counted in exactly one cluster.
  */
 export function clusterMarkers(layout: SymbolLayout, frame: SceneFrame): MarkerCluster[] {
+  const { isOrbit } = layout.view;
   const clusters: MarkerCluster[] = [];
   const index = new RBush<MarkerCluster>();
 
@@ -25,7 +27,7 @@ export function clusterMarkers(layout: SymbolLayout, frame: SceneFrame): MarkerC
     const point = layout.projectVisiblePoint(marker.position);
     if (!point) return;
     const isMain = marker === model.mainMarker;
-    const spacingPx = isMain ? MAIN_MARKER_SPACING_PX : SECONDARY_MARKER_SPACING_PX;
+    const spacingPx = isMain && !isOrbit ? CLUSTER_SPACING_PX : GLYPH_SPACING_PX;
     const [neighbor] = model === frame.focus ? [] : index.search(createBox(point, spacingPx));
     if (!neighbor) {
       const cluster: MarkerCluster = { ...createBox(point, 0), marker, models: [model] };
@@ -38,11 +40,9 @@ export function clusterMarkers(layout: SymbolLayout, frame: SceneFrame): MarkerC
 
   const { focus, models, shownCount } = frame;
   const backgroundModels = models.slice(0, shownCount).filter((model) => model !== focus);
-  if (focus) {
-    for (const marker of [focus.mainMarker, ...focus.earlierStages]) addMarker(focus, marker);
-  }
+  focus?.markers.forEach((marker) => addMarker(focus, marker));
   for (const model of backgroundModels) addMarker(model, model.mainMarker);
-  for (const model of layout.view.isOrbit ? [] : backgroundModels) {
+  for (const model of backgroundModels) {
     for (const marker of model.earlierStages) addMarker(model, marker);
   }
   return clusters;
@@ -53,7 +53,7 @@ export function areMarkersApart(models: EventModel[], view: GlobeView): boolean 
   const [first, ...others] = models.map(({ mainMarker }) => view.projectPoint(mainMarker.position));
   if (!first) return false;
   return others.some(
-    ({ x, y }) => Math.max(Math.abs(x - first.x), Math.abs(y - first.y)) > MAIN_MARKER_SPACING_PX,
+    ({ x, y }) => Math.max(Math.abs(x - first.x), Math.abs(y - first.y)) > CLUSTER_SPACING_PX,
   );
 }
 

@@ -19,11 +19,14 @@ interface Glyph {
   color: string;
   sizePx: number;
   isHollow?: boolean;
+  outlineWidthPx?: number;
   rotationDegrees?: number;
 }
 
 const DISC_PATH_DATA = 'M12 1a11 11 0 1 1 0 22 11 11 0 0 1 0-22z';
-const HOLLOW_STROKE_WIDTH_PX = 1.5;
+const OUTLINE_WIDTH_PX = 1.6;
+/** Hardware glyphs have details that a wider outline would fill. */
+const HARDWARE_OUTLINE_WIDTH_PX = 1;
 
 /** Each projectile points up. A kind whose glyph is not what flies has a plain disc. */
 const PROJECTILE_GLYPHS: Partial<Record<EventKind, Omit<Glyph, 'color'>>> = {
@@ -44,7 +47,7 @@ function drawGlyph(context: CanvasRenderingContext2D, glyph: Glyph): void {
   context.fillStyle = isHollow ? HALO_COLOR : color;
   context.fill(path, 'evenodd');
   if (!isHollow) return;
-  context.lineWidth = HOLLOW_STROKE_WIDTH_PX;
+  context.lineWidth = glyph.outlineWidthPx ?? OUTLINE_WIDTH_PX;
   context.strokeStyle = color;
   context.stroke(path);
 }
@@ -64,7 +67,8 @@ export function createMarkerImage(marker: Marker, sizePx: number): SymbolImage {
   const style = { color: markerColors[marker.type], sizePx, isHollow: marker.isEstimated };
   if (marker.type === 'hardware') {
     const pathData = HARDWARE_GLYPHS[marker.hardwareType];
-    return createGlyphImage(marker.hardwareType, { ...style, pathData });
+    const outlineWidthPx = HARDWARE_OUTLINE_WIDTH_PX;
+    return createGlyphImage(marker.hardwareType, { ...style, pathData, outlineWidthPx });
   }
   const pathData = (marker.isEstimated ? HOLLOW_STAGE_GLYPHS : STAGE_GLYPHS)[marker.type];
   return createGlyphImage(marker.type, { ...style, pathData });

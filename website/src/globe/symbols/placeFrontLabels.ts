@@ -1,23 +1,29 @@
+import { colors } from '@/constants/theme';
 import { FRONT_NAMES } from '@/constants/vocabulary';
 
 import type { FrontSummary } from '../events/fronts';
 import { createFrontImage } from './labelImages';
+import { createDotImage } from './markerImages';
 import { listPlacementsAround, type SymbolLayout } from './SymbolLayout';
 
-const LABEL_GAPS_PX = [11, 22, 34];
+const LABEL_GAPS_PX = [8, 18, 30];
+/** Anchors the label of a front that has no marker. */
+const DOT_IMAGE = createDotImage(colors.textSecondary, 5);
 
 export function placeFrontLabels(layout: SymbolLayout, fronts: FrontSummary[]): void {
-  for (const front of fronts) {
+  const visibleFronts = fronts.filter(({ position }) => layout.projectVisiblePoint(position));
+  for (const { position } of visibleFronts) {
+    const dot = { position, image: DOT_IMAGE };
+    if (layout.hasSpaceFor(dot)) layout.addSymbol(dot);
+  }
+  for (const front of visibleFronts) {
     const { id, eventCount, position } = front;
-    if (!layout.projectVisiblePoint(position)) continue;
     const centered = { position, image: createFrontImage(FRONT_NAMES[id], eventCount) };
-    const symbol = layout.findPlacement([
-      ...(eventCount === 0 ? [centered] : []),
-      ...LABEL_GAPS_PX.flatMap((gapPx) => listPlacementsAround(centered, gapPx)),
-    ]);
+    const symbol = layout.findPlacement(
+      LABEL_GAPS_PX.flatMap((gapPx) => listPlacementsAround(centered, gapPx)),
+    );
     if (!symbol) continue;
-    layout.addSymbol(symbol);
-    layout.targets.push({ type: 'front', symbol, front });
+    layout.addTarget({ type: 'front', symbol, front });
     layout.locationNames.add(FRONT_NAMES[id]);
   }
 }

@@ -9,22 +9,17 @@ import type { SymbolImage } from './SymbolAtlas';
 import type { MapSymbol, SymbolLayout } from './SymbolLayout';
 import type { TextStyle } from './text';
 
-const LABEL_STYLES: Record<MapLabel['kind'], TextStyle & { opacity: number }> = {
-  country: {
-    weight: 600,
-    sizePx: 9,
-    letterSpacingPx: 1.6,
-    color: mapColors.countryLabel,
-    opacity: 0.9,
-  },
-  sea: { weight: 500, sizePx: 10.5, letterSpacingPx: 1, color: mapColors.seaLabel, opacity: 1 },
-  city: { weight: 500, sizePx: 11, color: mapColors.cityLabel, opacity: 0.8 },
-  town: { weight: 500, sizePx: 10, color: mapColors.cityLabel, opacity: 0.62 },
+/** The alpha suffixes rank names below the labels of events. */
+const LABEL_STYLES: Record<MapLabel['kind'], TextStyle> = {
+  country: { weight: 600, sizePx: 9, letterSpacingPx: 1.6, color: mapColors.countryLabel },
+  sea: { weight: 500, sizePx: 10.5, letterSpacingPx: 1, color: mapColors.seaLabel },
+  city: { weight: 500, sizePx: 11, color: `${mapColors.cityLabel}D8` },
+  town: { weight: 500, sizePx: 10, color: `${mapColors.cityLabel}B0` },
 };
 
-const DOT_IMAGE = createDotImage(mapColors.cityLabel, 3.5);
+const DOT_IMAGE = createDotImage(LABEL_STYLES.town.color, 3.5);
 const DOT_GAP_PX = 5;
-const MAX_LINE_LENGTH = 18;
+const MAX_LINE_LENGTH = 20;
 const LABEL_MARGIN_PX = 11;
 const MIN_FACING = 0.3;
 const SCREEN_AREA_PER_LABEL_PX = 9000;
@@ -77,7 +72,7 @@ function createSymbol(label: MapLabel): MapSymbol {
     image = createLabelImage(wrapText(text, style, MAX_LINE_LENGTH));
     images.set(label, image);
   }
-  return { image, position: label.position, opacity: style.opacity };
+  return { image, position: label.position };
 }
 
 function isUnobstructed(layout: SymbolLayout, symbol: MapSymbol): boolean {
@@ -91,8 +86,7 @@ function fitArea(layout: SymbolLayout, label: MapLabel): MapSymbol[] {
 
 /** Returns a dot with the name to its right or left, or nothing when neither fits. */
 function fitSettlement(layout: SymbolLayout, label: MapLabel): MapSymbol[] {
-  const { opacity } = LABEL_STYLES[label.kind];
-  const dot = { image: DOT_IMAGE, position: label.position, opacity };
+  const dot = { image: DOT_IMAGE, position: label.position };
   if (!isUnobstructed(layout, dot)) return [];
   const symbol = createSymbol(label);
   const name = [1, -1]

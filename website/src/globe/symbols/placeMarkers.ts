@@ -11,38 +11,43 @@ const FOCUSED_SIZE_PX = 24;
 const DEFAULT_SIZE_PX = 19;
 const ORBIT_SIZE_PX = 12;
 const DIMMED_OPACITY = 0.5;
+/** Markers of the focused event that share a position form a column, with one label to a row. */
+const COLUMN_OFFSETS_PX = [0, 34, 60, 86, 112, -34, -60, -86];
 
 export function placeMarkers(layout: SymbolLayout, frame: SceneFrame): void {
   const { focus } = frame;
+  const { isOrbit } = layout.view;
   const clusters = clusterMarkers(layout, frame);
   for (const cluster of clusters) {
     const { marker, models } = cluster;
-    const symbol = createMarkerSymbol(models[0], marker, focus);
-    if (models[0] !== focus) symbol.image = createBackgroundImage(cluster, layout.view.isOrbit);
-    layout.addSymbol(symbol);
-    layout.targets.push({ type: 'events', symbol, marker, models });
+    const symbol =
+      models[0] === focus
+        ? createFocusedSymbol(layout, marker)
+        : {
+            position: marker.position,
+            image: createBackgroundImage(cluster, isOrbit),
+            opacity: focus ? DIMMED_OPACITY : 1,
+          };
+    if (focus && models[0] !== focus && layout.overlapsSymbol(symbol)) continue;
+    layout.addTarget({ type: 'events', symbol, marker, models });
   }
 
-  if (focus) {
-    placeHardware(layout, focus, focus);
-  } else if (!layout.view.isOrbit) {
-    clusters
-      .filter((cluster) => isMainCluster(cluster) && cluster.models.length === 1)
-      .forEach(({ models }) => placeHardware(layout, models[0], focus));
-  }
+  if (focus || isOrbit) return;
+  clusters
+    .filter((cluster) => isMainCluster(cluster) && cluster.models.length === 1)
+    .forEach(({ models }) => placeHardware(layout, models[0]));
 }
 
-function createMarkerSymbol(
-  model: EventModel,
-  marker: Marker,
-  focus: EventModel | null,
-): MapSymbol {
-  const { position, timeMs } = marker;
-  if (model === focus) {
-    return { position, image: createMarkerImage(marker, FOCUSED_SIZE_PX), entranceTimeMs: timeMs };
-  }
-  const image = createMarkerImage(marker, DEFAULT_SIZE_PX);
-  return { position, image, opacity: focus ? DIMMED_OPACITY : 1 };
+function createFocusedSymbol(layout: SymbolLayout, marker: Marker): MapSymbol {
+  const { type, position, timeMs } = marker;
+  const image = createMarkerImage(marker, FOCUSED_SIZE_PX);
+  const symbol = { position, image, entranceTimeMs: timeMs };
+  const direction = type === 'interception' ? -1 : 1;
+  const placements = COLUMN_OFFSETS_PX.map((y) => ({
+    ...symbol,
+    offset: { x: 0, y: direction * y },
+  }));
+  return placements.find((placement) => !layout.overlapsSymbol(placement)) ?? symbol;
 }
 
 function createBackgroundImage(cluster: MarkerCluster, isOrbit: boolean): SymbolImage {
@@ -58,15 +63,14 @@ function createBackgroundImage(cluster: MarkerCluster, isOrbit: boolean): Symbol
 }
 
 /** Hardware that shares its position with a marker, as a ship that was hit does, is drawn beside it. */
-function placeHardware(layout: SymbolLayout, model: EventModel, focus: EventModel | null): void {
+function placeHardware(layout: SymbolLayout, model: EventModel): void {
   for (const marker of model.hardware) {
-    if (marker === model.mainMarker || !layout.projectVisiblePoint(marker.position)) continue;
-    const centered = createMarkerSymbol(model, marker, focus);
+    const { position } = marker;
+    if (marker === model.mainMarker || !layout.projectVisiblePoint(position)) continue;
+    const centered = { position, image: createMarkerImage(marker, DEFAULT_SIZE_PX) };
     const symbol = layout.hasSpaceFor(centered)
       ? centered
-      : layout.findPlacement(listPlacementsAround(centered, centered.image.width / 2 + 4));
-    if (!symbol) continue;
-    layout.addSymbol(symbol);
-    layout.targets.push({ type: 'events', symbol, marker, models: [model] });
+      : layout.findPlacement(listPlacementsAround(centered, DEFAULT_SIZE_PX / 2 + 3));
+    if (symbol) layout.addTarget({ type: 'events', symbol, marker, models: [model] });
   }
 }

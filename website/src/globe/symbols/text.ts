@@ -15,7 +15,7 @@ export interface TextLine extends TextStyle {
 }
 
 /** Outlines text and glyphs, so that they keep their contrast over any part of the map. */
-export const HALO_COLOR = 'rgba(13, 16, 19, 0.82)';
+export const HALO_COLOR = 'rgba(19, 22, 25, 0.78)';
 export const HALO_WIDTH_PX = 1.5;
 
 const measuringContext = createCanvasContext();
