@@ -16,11 +16,9 @@ const untranspiledPackages = [
   '@shopify/flash-list',
   'd3-',
   'internmap',
-  'kdbush',
   'pbf',
   'quick',
   'rbush',
-  'supercluster',
 ];
 
 function createProject(platform) {
@@ -41,4 +39,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [
+    createProject('ios'),
+    // The prebuild tests cover both platforms in one run.
+    { ...createProject('android'), testPathIgnorePatterns: ['/node_modules/', '/test/prebuild/'] },
+  ],
+  testTimeout: 60_000,
+};

@@ -15,6 +15,15 @@ import {
 import { waitUntilServing } from '../stack/waitUntilServing';
 import { updateSampleEvents } from './samplePublication';
 
+const EXPO_ENV = {
+  // Offline mode skips the Expo CLI's account and version requests, which fail without internet.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  BROWSER: 'none',
+  // The Expo CLI calls Promise.withResolvers on every rebuild, and Node 20 lacks it.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require core-js/stable/promise/with-resolvers`,
+};
+
 /** Reads .env, then takes every unset variable's default from .env.example. */
 function loadSettings(): void {
   if (existsSync('.env')) process.loadEnvFile('.env');
@@ -48,8 +57,6 @@ async function runDevelopmentStack(): Promise<void> {
   // An unreachable publisher is logged by the command and does not stop the launch.
   const recentImport = spawnSync(SERVER_BINARY, ['import', '--days', '7'], { stdio: 'inherit' });
 
-  // Offline mode skips the Expo CLI's account and version requests, which fail without internet.
-  const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
   const services = concurrently(
     [
       {
@@ -63,11 +70,11 @@ async function runDevelopmentStack(): Promise<void> {
         command: `vite website --port ${websitePort} --clearScreen false`,
         env: { API_BASE_URL: serverUrl },
       },
-      { name: 'metro', command: `expo start --dev-client --port ${metroPort}`, env: expoEnv },
+      { name: 'metro', command: `expo start --dev-client --port ${metroPort}`, env: EXPO_ENV },
       {
         name: 'preview',
         command: `expo start dev --web --port ${previewPort}`,
-        env: { ...expoEnv, EXPO_PUBLIC_API_BASE_URL: serverUrl },
+        env: { ...EXPO_ENV, EXPO_PUBLIC_API_BASE_URL: serverUrl },
       },
     ],
     { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
