@@ -11,7 +11,7 @@ import { createServices } from '@/services/createServices';
 import type { FakeDevice } from './fakes/createFakeDevice';
 import { createFakeGlobe } from './fakes/createFakeGlobe';
 
-const PHONE_METRICS = {
+export const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
@@ -46,8 +46,20 @@ export async function syncDevice(device: FakeDevice) {
   return services;
 }
 
-export async function openTab(name: 'Globe' | 'Feed' | 'Theaters' | 'Alerts' | 'Settings') {
+type TabLabel = 'Globe' | 'Feed' | 'Theaters' | 'Alerts' | 'Settings';
+
+export async function openTab(name: TabLabel) {
   await fireEvent.press(screen.getByTestId(`${name}Tab`));
+}
+
+export async function launchOnTab(name: TabLabel, device: FakeDevice) {
+  const app = await launchApp(device);
+  await openTab(name);
+  return app;
+}
+
+export async function setSwitch(label: string, value: boolean) {
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 export async function pressControl(label: string | RegExp) {

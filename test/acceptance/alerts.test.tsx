@@ -1,8 +1,8 @@
 import { buildEvent, buildStrait } from '@test/builders';
 import { createFakeDevice, type FakeDevice } from '@test/fakes/createFakeDevice';
 import { getTimeHoursAgo } from '@test/fakes/FakeClock';
-import { launchApp, openTab, pressControl, syncDevice } from '@test/launchApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp, openTab, pressControl, setSwitch, syncDevice } from '@test/launchApp';
+import { screen } from '@testing-library/react-native';
 
 import { createServices } from '@/services/createServices';
 
@@ -16,8 +16,7 @@ async function createRule(device: FakeDevice, switchLabels: string[] = []) {
   await pressControl('Create alert');
   await pressControl('Red Sea');
   await pressControl('Severity 3 and above');
-  for (const label of switchLabels)
-    await fireEvent(screen.getByLabelText(label), 'valueChange', true);
+  for (const label of switchLabels) await setSwitch(label, true);
   await pressControl('Save');
   await screen.findByLabelText('Edit Red Sea');
 }
