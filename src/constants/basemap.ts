@@ -50,6 +50,14 @@ export const BASEMAP_LAYERS = {
 
 export type BasemapLayerName = keyof typeof BASEMAP_LAYERS;
 
+/** The layers that the 2D maps draw. Two of them are derived from another layer's features. */
+export type OutlineLayerName = BasemapLayerName | 'lakeShores' | 'disputedBorders';
+
+export function getSourceLayerName(layerName: OutlineLayerName): BasemapLayerName {
+  if (layerName === 'lakeShores') return 'lakes';
+  return layerName === 'disputedBorders' ? 'borders' : layerName;
+}
+
 export interface BorderProperties {
   /** A disputed line is drawn dashed. */
   disputed: boolean;

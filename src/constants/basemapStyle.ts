@@ -1,10 +1,11 @@
 /** How the SVG map and the Mapbox map draw the basemap and flight paths. Widths are in points. */
+import type { OutlineLayerName } from './basemap';
 import { mapColors } from './theme';
 
 export const URBAN_FILL = { color: '#FFE9C8', opacity: 0.07 };
 
 export interface BasemapLineStyle {
-  layer: 'rivers' | 'regions' | 'coast' | 'borders' | 'disputedBorders';
+  layer: OutlineLayerName;
   color: string;
   width: number;
   /** The view zoom from which the line is drawn. */
@@ -19,6 +20,7 @@ export const LINES_BELOW_WATER: BasemapLineStyle[] = [
 ];
 
 export const LINES_ABOVE_WATER: BasemapLineStyle[] = [
+  { layer: 'lakeShores', color: '#3A4A55', width: 0.8, minZoom: 3 },
   { layer: 'coast', color: mapColors.coast, width: 0.9, minZoom: 0 },
   { layer: 'borders', color: mapColors.border, width: 1.3, minZoom: 0 },
   {

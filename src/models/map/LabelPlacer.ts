@@ -74,9 +74,17 @@ export function hasTownDot(kind: LabelKind): boolean {
 
 /** Returns the candidate offsets of the text's centre, in order of preference. */
 function listTextOffsets(width: number, { kind, gap }: LabelRequest): Point[] {
-  const sideOffsets = [1, -1].map((sign) => ({ x: sign * (gap + width / 2), y: 0 }));
+  const x = gap + width / 2;
+  const y = gap + LABEL_HEIGHT / 2;
+  const sideOffsets = [
+    { x, y: 0 },
+    { x: -x, y: 0 },
+  ];
   if (hasTownDot(kind)) return sideOffsets;
-  const verticalOffsets = [1, -1].map((sign) => ({ x: 0, y: sign * (gap + LABEL_HEIGHT / 2) }));
-  if (kind === 'caption') return [...sideOffsets, ...verticalOffsets];
-  return [0, 1, -1].map((lineCount) => ({ x: 0, y: lineCount * LABEL_HEIGHT }));
+  if (kind !== 'caption') return [0, 0.5, -0.5].map((line) => ({ x: 0, y: line * LABEL_HEIGHT }));
+  const stackedOffsets = [0, x - 2 * gap, 2 * gap - x].flatMap((offsetX) => [
+    { x: offsetX, y },
+    { x: offsetX, y: -y },
+  ]);
+  return [...sideOffsets, ...stackedOffsets];
 }

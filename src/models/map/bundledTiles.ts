@@ -4,17 +4,16 @@ import { LRUCache } from 'lru-cache';
 import { PbfReader } from 'pbf';
 
 import {
-  type BasemapLayerName,
   BUNDLED_TILE_ZOOMS,
+  getSourceLayerName,
   LABEL_LAYER,
   type LabelProperties,
+  type OutlineLayerName,
   TILE_EXTENT,
 } from '@/constants/basemap';
 
 import { type Box, getEnclosingBox, type Point } from './mercator';
 import { getParentTile, getTileKey, listTiles, type TileId } from './tileGrid';
-
-export type OutlineLayerName = Exclude<BasemapLayerName, 'ocean'> | 'disputedBorders';
 
 /** A line or a polygon ring on the world square. */
 export interface Outline {
@@ -48,7 +47,7 @@ export function selectTiles(worldBox: Box, zoom: number): TileId[] {
 export function readOutlines(tileId: TileId, layerName: OutlineLayerName): Outline[] {
   const tile = loadNearestTile(tileId);
   const isDisputed = layerName === 'disputedBorders';
-  tile.outlines[layerName] ??= listFeatures(tile, isDisputed ? 'borders' : layerName)
+  tile.outlines[layerName] ??= listFeatures(tile, getSourceLayerName(layerName))
     .filter((feature) => Boolean(feature.properties.disputed) === isDisputed)
     .flatMap((feature) => loadWorldGeometry(feature, tile.id))
     .map((points) => ({ points, box: getEnclosingBox(points) }));

@@ -12,7 +12,7 @@ export interface FlightArc {
   isDashed: boolean;
 }
 
-const SEGMENTS_PER_LEG = 32;
+export const SEGMENTS_PER_LEG = 32;
 /** How far the middle of a leg lies north of its chord, as a fraction of the chord. */
 const CURVATURE = 0.1;
 

@@ -34,12 +34,15 @@ export function buildFrontOutlines(viewport: Viewport): FrontOutlines {
   };
 }
 
-/** Returns a dot at the last stage of each event that ends inside viewport, most severe last. */
+/**
+ * Returns a dot at the impact, else the interception, of each event inside viewport, most severe
+ * last. An event with only a launch has none, because a dot there would read as a strike.
+ */
 export function projectEventDots(events: ReportedEvent[], viewport: Viewport): EventDot[] {
   return events
     .flatMap((event) => {
       const stage = getEventStages(event).at(-1);
-      if (!stage) return [];
+      if (!stage || stage.type === 'launch') return [];
       const { x, y } = projectToScreen(projectToWorld(stage), viewport);
       return { x, y, eventId: event.id, severity: event.severity, isEstimated: stage.isEstimated };
     })

@@ -3,7 +3,8 @@ import type { BasemapLabel } from './bundledTiles';
 import type { MapMarker } from './markerLayout';
 import { unprojectFromWorld } from './mercator';
 
-const MAX_CAPTION_LENGTH = 28;
+const ESTIMATED_LAUNCH_CAPTION = 'Estimated launch';
+const MAX_CAPTION_LENGTH = 32;
 /** An exact position within this distance of a town's centre is in that town. */
 const TOWN_RADIUS_KM = 4;
 
@@ -17,7 +18,7 @@ export function getMarkerCaption(marker: MapMarker, towns: BasemapLabel[]): stri
   if (marker.isPrimary && stage.type !== 'launch' && event.locationName) {
     return truncateCaption(event.locationName);
   }
-  if (stage.isEstimated) return undefined;
+  if (stage.isEstimated) return stage.type === 'launch' ? ESTIMATED_LAUNCH_CAPTION : undefined;
   return towns.find(
     (town) => getDistanceKm(stage, unprojectFromWorld(town.worldPoint)) < TOWN_RADIUS_KM,
   )?.name;

@@ -2,6 +2,7 @@ import RBush from 'rbush';
 
 import type { HardwareRef, ReportedEvent } from '../api';
 import { type EventStage, getEventStages } from '../eventGeometry';
+import { buildFlightArc, SEGMENTS_PER_LEG } from './flightArc';
 import { type Box, createBox, getWorldSize, type Point, projectToWorld } from './mercator';
 import type { SceneFocus } from './sceneFocus';
 
@@ -30,9 +31,11 @@ export const AREA_RING_SIZE = 44;
 
 /** At this distance, in points, the touch target of a marker leaves its neighbour's glyph free. */
 const PRIMARY_MARKER_SPACING = 30;
+/** Below this zoom, only the focused event shows its hardware. */
+const HARDWARE_MIN_ZOOM = 2.5;
 
 /** Screen offsets for a marker of the focused event, nearest first. */
-const DISPLACEMENTS: Point[] = [0, 12, 22, 32].flatMap((distance) =>
+const DISPLACEMENTS: Point[] = [12, 22, 32].flatMap((distance) =>
   [90, 180, 0, 270, 135, 45, 225, 315].map((degrees) => ({
     x: distance * Math.cos((degrees * Math.PI) / 180),
     y: distance * Math.sin((degrees * Math.PI) / 180),
@@ -58,17 +61,16 @@ export function layOutMarkers({ events, focusedEvent }: SceneFocus, zoom: number
   }
 
   for (const marker of focusedEvent ? listEventMarkers(focusedEvent) : []) {
-    const { x, y } = marker.worldPoint;
-    const worldPoint = DISPLACEMENTS.map((offset) => ({
-      x: x + offset.x / worldSize,
-      y: y + offset.y / worldSize,
-    })).find((candidate) => !findNeighbor(candidate, MARKER_SIZE));
+    const worldPoint = listCandidatePoints(marker, worldSize).find(
+      (candidate) => !findNeighbor(candidate, MARKER_SIZE),
+    );
     if (worldPoint) addMarker({ ...marker, worldPoint });
   }
 
   const otherMarkers = events
     .filter((event) => event !== focusedEvent)
     .flatMap(listEventMarkers)
+    .filter((marker) => marker.isPrimary || marker.type === 'stage' || zoom >= HARDWARE_MIN_ZOOM)
     .sort(compareImportance);
   for (const marker of otherMarkers) {
     const spacing = marker.isPrimary ? PRIMARY_MARKER_SPACING : MARKER_SIZE;
@@ -100,6 +102,21 @@ function listEventMarkers(event: ReportedEvent): MapMarker[] {
     isPrimary: markerIndex === 0,
     events: [event],
   }));
+}
+
+/** Returns where marker may be drawn, best first. A displaced burst stays on its flight path. */
+function listCandidatePoints(marker: MapMarker, worldSize: number): Point[] {
+  const { x, y } = marker.worldPoint;
+  const isBurst = marker.type === 'stage' && marker.stage.type === 'interception';
+  const arc = isBurst ? buildFlightArc(marker.event) : null;
+  return [
+    marker.worldPoint,
+    ...(arc?.points.slice(0, SEGMENTS_PER_LEG).reverse() ?? []),
+    ...DISPLACEMENTS.map((offset) => ({
+      x: x + offset.x / worldSize,
+      y: y + offset.y / worldSize,
+    })),
+  ];
 }
 
 /** Orders primary markers first, then exact positions, then higher severities. */

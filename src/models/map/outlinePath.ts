@@ -1,7 +1,9 @@
 import { bboxClip } from '@turf/bbox-clip';
 import type { BBox, Position } from 'geojson';
 
-import { type OutlineLayerName, readOutlines, selectTiles } from './bundledTiles';
+import type { OutlineLayerName } from '@/constants/basemap';
+
+import { readOutlines, selectTiles } from './bundledTiles';
 import {
   type Box,
   containsBox,

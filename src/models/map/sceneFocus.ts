@@ -13,22 +13,29 @@ export interface SceneFocus {
   replayEntry: ReplayEntry | null;
 }
 
-interface FocusInput extends Pick<EventScene, 'events' | 'selectedEventId'> {
+interface FocusInput {
+  events: ReportedEvent[];
+  /** The result of getOverridingEvent. */
+  overridingEvent: ReportedEvent | null;
   timeline: ReplayTimeline;
   /** The current entry of timeline, or -1 without a replay. */
   entryIndex: number;
-  isReplayPlaying: boolean;
 }
 
-/** A playing replay takes precedence over the selection, and the selection over a paused replay. */
+/** Returns the selected event, unless a replay is playing or is paused on that event alone. */
+export function getOverridingEvent({
+  events,
+  selectedEventId,
+  playback,
+}: EventScene): ReportedEvent | null {
+  if (isPlaying(playback) || playback?.eventId === selectedEventId) return null;
+  return events.find((event) => event.id === selectedEventId && hasCoordinates(event)) ?? null;
+}
+
 export function getSceneFocus(input: FocusInput): SceneFocus {
-  const { timeline, entryIndex } = input;
-  const entry = timeline.entries[entryIndex];
-  const selectedEvent = input.events.find(({ id }) => id === input.selectedEventId);
-  const isSelectionShown =
-    selectedEvent && hasCoordinates(selectedEvent) && !(entry && input.isReplayPlaying);
-  const replayEntry = isSelectionShown ? null : (entry ?? null);
-  const focusedEvent = isSelectionShown ? selectedEvent : (entry?.event ?? null);
+  const { overridingEvent, timeline, entryIndex } = input;
+  const replayEntry = overridingEvent ? null : (timeline.entries[entryIndex] ?? null);
+  const focusedEvent = overridingEvent ?? replayEntry?.event ?? null;
   const pendingEvents = new Set(timeline.entries.slice(entryIndex + 1).map(({ event }) => event));
   const events = input.events.filter(
     (event) => event === focusedEvent || !pendingEvents.has(event),

@@ -33,6 +33,7 @@ export interface SceneLayout {
 /** Markers this many points outside the view are kept, so that a pan reveals them at once. */
 const MARKER_OVERSCAN = 150;
 const CAPTION_GAP = 4;
+const AREA_RING_CLEARANCE = 8;
 const TOWN_LABEL_GAP = 6;
 /** The view has at most one basemap label for each of this many square points. */
 const AREA_PER_LABEL = 8000;
@@ -65,9 +66,9 @@ export function layOutScene(
     });
   }
 
-  // A town's name inside an area ring would read as the name of the estimated position.
+  // A town's name beside an area ring would read as the name of the estimated position.
   for (const marker of markers.filter(({ isEstimated }) => isEstimated)) {
-    placer.addSquareObstacle(marker.worldPoint, AREA_RING_SIZE);
+    placer.addSquareObstacle(marker.worldPoint, AREA_RING_SIZE + 2 * AREA_RING_CLEARANCE);
   }
 
   const captions = new Set(markers.map((marker) => marker.caption?.text));

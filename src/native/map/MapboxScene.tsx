@@ -4,17 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SceneOverlay } from '@/components/map/overlay/SceneOverlay';
 import { useSceneStep } from '@/components/map/overlay/useSceneStep';
+import { useDrawnViewport } from '@/components/map/useDrawnViewport';
 import type { EventSceneProps } from '@/models/eventScene';
 import { CAMERA_FLIGHT_DURATION_MS } from '@/models/map/cameraFlight';
 import { projectToWorld } from '@/models/map/mercator';
 import { frameScene } from '@/models/map/sceneViewport';
-import {
-  getViewportKey,
-  MAX_MAP_ZOOM,
-  MIN_MAP_ZOOM,
-  type Size,
-  type Viewport,
-} from '@/models/map/viewport';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type Size, type Viewport } from '@/models/map/viewport';
 
 import { convertToPosition, MAPBOX_RENDERER } from './mapboxRenderer';
 
@@ -35,7 +30,12 @@ export function MapboxScene({ scene, size, styleJson }: MapboxSceneProps): React
     [scene.insets],
   );
   const framedViewport = frameScene(step.focus, size, insets);
-  const [viewport, handleMapIdle] = useSettledViewport(framedViewport);
+  const { viewport, drawCamera } = useDrawnViewport(framedViewport);
+
+  function handleMapIdle({ properties: { center, zoom } }: MapState): void {
+    const [lon = 0, lat = 0] = center;
+    drawCamera({ ...projectToWorld({ lat, lon }), zoom });
+  }
 
   const isInteractive = scene.onTapEvents !== undefined;
   const ornamentBottom = scene.insets.bottom + ORNAMENT_MARGIN;
@@ -84,21 +84,4 @@ function FramingCamera({ x, y, zoom }: Viewport): ReactNode {
       animationDuration={isMotionReduced ? 0 : CAMERA_FLIGHT_DURATION_MS}
     />
   );
-}
-
-/** Returns where the camera rests or is flying to, and the MapView's onMapIdle handler. */
-function useSettledViewport(framedViewport: Viewport): [Viewport, (state: MapState) => void] {
-  const framingKey = getViewportKey(framedViewport);
-  const [settled, setSettled] = useState({ framingKey, viewport: framedViewport });
-  if (settled.framingKey !== framingKey) setSettled({ framingKey, viewport: framedViewport });
-
-  function handleMapIdle({ properties: { center, zoom } }: MapState): void {
-    const [lon = 0, lat = 0] = center;
-    const viewport = { ...framedViewport, ...projectToWorld({ lat, lon }), zoom };
-    // Rendering the overlay makes the map report idle again.
-    if (getViewportKey(viewport) === getViewportKey(settled.viewport)) return;
-    setSettled({ framingKey, viewport });
-  }
-
-  return [settled.viewport, handleMapIdle];
 }

@@ -3,6 +3,7 @@ import {
   type BasemapArea,
   BASEMAP_LAYERS,
   type BasemapLayerName,
+  getSourceLayerName,
   HILLSHADE_MAX_ZOOM,
   HILLSHADE_TILE_PATH,
   HILLSHADE_TILE_SIZE,
@@ -135,7 +136,7 @@ function buildLineLayer({
   return {
     id: layer,
     type: 'line',
-    'source-layer': isDisputed ? 'borders' : layer,
+    'source-layer': getSourceLayerName(layer),
     minzoom: minZoom,
     filter: ['==', ['to-boolean', ['get', 'disputed']], isDisputed],
     paint: {

@@ -9,7 +9,7 @@ import { getTileBox, getTileKey, listTiles } from '@/models/map/tileGrid';
 import { getWorldBox, projectToScreen, type Viewport } from '@/models/map/viewport';
 
 /** A wider view would decode too many images, and a closer one would show their pixels. */
-const OPACITY_RAMP = { zooms: [2.3, 3, 5, 8.5], opacities: [0, 1, 1, 0.3] };
+const OPACITY_RAMP = { zooms: [2.3, 3, 5, 8.5], opacities: [0, 0.6, 0.55, 0.25] };
 
 /** The shaded terrain, in the land colour. The sea is painted over it. */
 export function Relief({ viewport }: { viewport: Viewport }): ReactNode {

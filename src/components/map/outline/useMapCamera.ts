@@ -1,11 +1,10 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect } from 'react';
 import {
   type DerivedValue,
   Easing,
   useDerivedValue,
   useSharedValue,
   withTiming,
-  type WithTimingConfig,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -14,7 +13,9 @@ import {
   planCameraFlight,
   sampleKeyframes,
 } from '@/models/map/cameraFlight';
-import { getViewportKey, type MapCamera, type Viewport } from '@/models/map/viewport';
+import type { MapCamera, Viewport } from '@/models/map/viewport';
+
+import { type DrawnViewport, useDrawnViewport } from '../useDrawnViewport';
 
 /**
  * Drawing SVG takes too long for every frame. The map is drawn for `viewport`, and the UI thread
@@ -25,18 +26,22 @@ export interface MapViewports {
   liveViewport: DerivedValue<Viewport>;
 }
 
-export interface CameraController extends MapViewports {
-  /** The viewport that was drawn before this one, which stays visible while the camera moves. */
-  previousViewport: Viewport;
-  /** Draws the map for camera. */
-  drawCamera: (camera: MapCamera) => void;
+export interface CameraController extends MapViewports, DrawnViewport {
   /** A worklet that stops any animation and moves liveViewport without drawing. */
   jumpToCamera: (camera: MapCamera) => void;
   /** Draws the map for camera and animates to it. With reduced motion, withTiming cuts to it. */
-  animateToCamera: (camera: MapCamera, timing: WithTimingConfig) => void;
+  animateToCamera: (camera: MapCamera, transition: CameraTransition) => void;
 }
 
-const FLIGHT_TIMING = { duration: CAMERA_FLIGHT_DURATION_MS, easing: Easing.inOut(Easing.quad) };
+export const INERTIA_DURATION_MS = 600;
+
+const TRANSITION_TIMINGS = {
+  flight: { duration: CAMERA_FLIGHT_DURATION_MS, easing: Easing.inOut(Easing.quad) },
+  inertia: { duration: INERTIA_DURATION_MS, easing: Easing.out(Easing.cubic) },
+  zoom: { duration: 300, easing: Easing.out(Easing.quad) },
+};
+
+type CameraTransition = keyof typeof TRANSITION_TIMINGS;
 
 export const MapViewportsContext = createContext<MapViewports | null>(null);
 
@@ -49,10 +54,7 @@ export function useMapViewports(): MapViewports {
 /** Starts at framedViewport and flies to it whenever its camera changes. Its size must be fixed. */
 export function useMapCamera(framedViewport: Viewport): CameraController {
   const { x, y, zoom, width, height } = framedViewport;
-  const [[viewport, previousViewport], setViewports] = useState<[Viewport, Viewport]>([
-    framedViewport,
-    framedViewport,
-  ]);
+  const { viewport, previousViewport, drawCamera } = useDrawnViewport(framedViewport);
   const keyframes = useSharedValue<MapCamera[]>([framedViewport, framedViewport]);
   const progress = useSharedValue(1);
   const liveViewport = useDerivedValue(() => ({
@@ -61,32 +63,23 @@ export function useMapCamera(framedViewport: Viewport): CameraController {
     height,
   }));
 
-  const drawCamera = useCallback(
-    (camera: MapCamera) => {
-      const nextViewport = { ...camera, width, height };
-      setViewports((viewports) =>
-        getViewportKey(viewports[0]) === getViewportKey(nextViewport)
-          ? viewports
-          : [nextViewport, viewports[0]],
-      );
-    },
-    [width, height],
-  );
-
-  const animateToCamera = useCallback(
-    (camera: MapCamera, timing: WithTimingConfig) => {
-      drawCamera(camera);
-      const flight = planCameraFlight(liveViewport.get(), camera, width);
+  const startFlight = useCallback(
+    (camera: MapCamera, transition: CameraTransition) => {
+      const flightKeyframes = planCameraFlight(liveViewport.get(), camera, width);
       scheduleOnUI(() => {
-        keyframes.set(flight);
+        keyframes.set(flightKeyframes);
         progress.set(0);
-        progress.set(withTiming(1, timing));
+        progress.set(withTiming(1, TRANSITION_TIMINGS[transition]));
       });
     },
-    [drawCamera, keyframes, liveViewport, progress, width],
+    [keyframes, liveViewport, progress, width],
   );
+  useEffect(() => startFlight({ x, y, zoom }, 'flight'), [startFlight, x, y, zoom]);
 
-  useEffect(() => animateToCamera({ x, y, zoom }, FLIGHT_TIMING), [animateToCamera, x, y, zoom]);
+  function animateToCamera(camera: MapCamera, transition: CameraTransition): void {
+    startFlight(camera, transition);
+    drawCamera(camera);
+  }
 
   function jumpToCamera(camera: MapCamera): void {
     'worklet';

@@ -5,18 +5,16 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { Easing, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { OVERSCAN } from '@/models/map/basemapCells';
 import { panCamera, zoomCamera } from '@/models/map/cameraGestures';
 
-import type { CameraController } from './useMapCamera';
+import { type CameraController, INERTIA_DURATION_MS } from './useMapCamera';
 
-const DECELERATION_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 /** A cubic ease-out starts at the release velocity when it covers this many seconds of travel. */
-const INERTIA_SECONDS = DECELERATION_TIMING.duration / 3000;
-const DOUBLE_TAP_TIMING = { duration: 300, easing: Easing.out(Easing.quad) };
+const INERTIA_SECONDS = INERTIA_DURATION_MS / 3000;
 const DOUBLE_TAP_SCALE = 2;
 
 /** Returns the pan, pinch and double-tap gestures, which move the camera on the UI thread. */
@@ -40,7 +38,7 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
       const travel = { x: velocityX * INERTIA_SECONDS, y: velocityY * INERTIA_SECONDS };
-      scheduleOnRN(animateToCamera, panCamera(liveViewport.get(), travel), DECELERATION_TIMING);
+      scheduleOnRN(animateToCamera, panCamera(liveViewport.get(), travel), 'inertia');
     },
   });
 
@@ -55,7 +53,7 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
       'worklet';
       isPinching.set(false);
       // This also stops the inertia of a pan that ended at the same time.
-      scheduleOnRN(animateToCamera, liveViewport.get(), { duration: 0 });
+      scheduleOnRN(animateToCamera, liveViewport.get(), 'zoom');
     },
   });
 
@@ -66,7 +64,7 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
     onActivate: ({ x, y }) => {
       'worklet';
       const camera = zoomCamera(liveViewport.get(), { x, y }, DOUBLE_TAP_SCALE);
-      scheduleOnRN(animateToCamera, camera, DOUBLE_TAP_TIMING);
+      scheduleOnRN(animateToCamera, camera, 'zoom');
     },
   });
 

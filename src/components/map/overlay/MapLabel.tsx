@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { mapColors } from '@/constants/theme';
@@ -16,7 +16,7 @@ interface MapLabelProps {
   Anchor: ComponentType<AnchorProps>;
 }
 
-export function MapLabel({ label, Anchor }: MapLabelProps): ReactNode {
+export const MapLabel = memo(function MapLabel({ label, Anchor }: MapLabelProps): ReactNode {
   const { offset, kind } = label;
   const textWidth = label.width + 2 * WIDTH_TOLERANCE;
   // The text is aligned to the end nearest the anchor, so the tolerance moves to the other end.
@@ -46,7 +46,7 @@ export function MapLabel({ label, Anchor }: MapLabelProps): ReactNode {
       </View>
     </Anchor>
   );
-}
+});
 
 function getTextAlign(offsetX: number): 'left' | 'right' | 'center' {
   if (offsetX === 0) return 'center';

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import { DIMMED_OPACITY } from '@/constants/basemapStyle';
-import { HARDWARE_GLYPHS, HOLLOW_STAGE_GLYPHS, STAGE_GLYPHS } from '@/constants/glyphs';
+import {
+  GLYPH_GRID_SIZE,
+  HARDWARE_GLYPHS,
+  HOLLOW_STAGE_GLYPHS,
+  STAGE_GLYPHS,
+} from '@/constants/glyphs';
 import { colors, fontFamilies, mapColors, markerColors, radii, sizes } from '@/constants/theme';
 import { AREA_RING_SIZE, CLUSTER_SIZE, MARKER_SIZE } from '@/models/map/markerLayout';
 import type { SceneMarker } from '@/models/map/sceneLayout';
-
-import { Glyph } from '../../ui/Glyph';
 
 export function getMarkerColor(marker: SceneMarker): string {
   return markerColors[marker.type === 'stage' ? marker.stage.type : 'hardware'];
@@ -33,14 +37,40 @@ export function MarkerSymbol({ marker }: { marker: SceneMarker }): ReactNode {
           </Text>
         </View>
       ) : (
-        <Glyph
-          testID={`map-${marker.type === 'stage' ? marker.stage.type : marker.hardware.type}`}
-          path={getGlyphPath(marker)}
-          color={color}
-          size={MARKER_SIZE}
-          isHollow={marker.isEstimated}
-        />
+        <MarkerGlyph marker={marker} />
       )}
+    </View>
+  );
+}
+
+/** A dark copy below the glyph hides the borders and the flight path that pass under it. */
+function MarkerGlyph({ marker }: { marker: SceneMarker }): ReactNode {
+  const path = getGlyphPath(marker);
+  const color = getMarkerColor(marker);
+  return (
+    <View>
+      <Svg
+        width={MARKER_SIZE}
+        height={MARKER_SIZE}
+        viewBox={`0 0 ${GLYPH_GRID_SIZE} ${GLYPH_GRID_SIZE}`}
+      >
+        <Path
+          d={path}
+          fill={colors.card}
+          stroke={colors.card}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+        <Path
+          testID={`map-${marker.type === 'stage' ? marker.stage.type : marker.hardware.type}`}
+          d={path}
+          fill={marker.isEstimated ? 'none' : color}
+          fillRule="evenodd"
+          stroke={marker.isEstimated ? color : 'none'}
+          strokeWidth={marker.type === 'stage' ? 1.8 : 1.2}
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 }

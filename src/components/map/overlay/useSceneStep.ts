@@ -1,8 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { EventScene } from '@/models/eventScene';
-import { findNextStepMs, getSceneFocus, type SceneFocus } from '@/models/map/sceneFocus';
-import { getPlaybackPositionMs, isPlaying, type Playback } from '@/models/playback';
+import {
+  findNextStepMs,
+  getOverridingEvent,
+  getSceneFocus,
+  type SceneFocus,
+} from '@/models/map/sceneFocus';
+import { getPlaybackPositionMs, type Playback } from '@/models/playback';
 import { buildReplayTimeline, findEntryIndex } from '@/models/replayTimeline';
 
 export interface SceneStep {
@@ -13,7 +18,8 @@ export interface SceneStep {
 }
 
 /** Follows the selection and the replay of scene. `focus` keeps its identity within one entry. */
-export function useSceneStep({ events, selectedEventId, playback }: EventScene): SceneStep {
+export function useSceneStep(scene: EventScene): SceneStep {
+  const { events, playback } = scene;
   const replayedEventId = playback?.eventId;
   const timeline = useMemo(
     () => buildReplayTimeline(replayedEventId === undefined ? [] : events, replayedEventId),
@@ -32,10 +38,10 @@ export function useSceneStep({ events, selectedEventId, playback }: EventScene):
   }, [playback, timeline, positionMs]);
 
   const entryIndex = findEntryIndex(timeline, positionMs);
-  const isReplayPlaying = isPlaying(playback);
+  const overridingEvent = getOverridingEvent(scene);
   const focus = useMemo(
-    () => getSceneFocus({ events, selectedEventId, timeline, entryIndex, isReplayPlaying }),
-    [events, selectedEventId, timeline, entryIndex, isReplayPlaying],
+    () => getSceneFocus({ events, overridingEvent, timeline, entryIndex }),
+    [events, overridingEvent, timeline, entryIndex],
   );
   return { focus, playback, positionMs };
 }
