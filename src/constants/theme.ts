@@ -63,6 +63,14 @@ export function getTintedFill(hexColor: string): string {
   return `${hexColor}30`;
 }
 
+/** Above this opacity the day's text would fall below a contrast of 4.5:1. */
+const MAX_SHADE_OPACITY = 0.5;
+
+/** Returns the opacity of the accent colour behind a calendar day that has count events. */
+export function getDayShadeOpacity(count: number, maxCount: number): number {
+  return (MAX_SHADE_OPACITY * count) / maxCount;
+}
+
 export const fontFamilies = {
   regular: 'Montserrat_400Regular',
   medium: 'Montserrat_500Medium',

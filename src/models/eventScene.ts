@@ -15,3 +15,11 @@ export interface EventSceneProps extends EventScene {
   /** Receives the events under a tap. A map without it is a still picture that takes no gesture. */
   onTapEvents?: (eventIds: string[]) => void;
 }
+
+/** Returns events with event appended, or events itself when it already has that id. */
+export function includeEvent(
+  events: ReportedEvent[],
+  event: ReportedEvent | null,
+): ReportedEvent[] {
+  return event && !events.some(({ id }) => id === event.id) ? [...events, event] : events;
+}

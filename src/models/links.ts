@@ -28,7 +28,7 @@ export function isWebUrl(url: string): boolean {
   return /^https?:\/\//i.test(url);
 }
 
-/** Returns the host of an HTTP(S) URL without "www.". */
+/** Returns the host of url without "www.", or url itself when it cannot be parsed. */
 export function getDisplayHost(url: string): string {
-  return new URL(url).hostname.replace(/^www\./, '');
+  return URL.canParse(url) ? new URL(url).hostname.replace(/^www\./, '') : url;
 }

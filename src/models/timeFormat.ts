@@ -94,6 +94,11 @@ export function hasReportedTime(event: EventTime): boolean {
   return event.timePrecision !== 'day';
 }
 
+/** "13:05 UTC", or undefined for an event without a reported time. */
+export function formatEventClockTime(event: EventTime): string | undefined {
+  return hasReportedTime(event) ? formatUtcClockTime(Date.parse(event.occurredAt)) : undefined;
+}
+
 /** "14 min", "3 h" or "2 d". An event without a reported time is counted in UTC dates. */
 export function formatEventAge(event: EventTime, nowMs: number): string {
   if (!hasReportedTime(event)) {

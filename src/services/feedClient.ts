@@ -10,9 +10,14 @@ import {
   parseFeed,
   parseRecords,
 } from '@/models/apiParsing';
+import {
+  buildDayFilePath,
+  buildEventFilePath,
+  DAY_INDEX_PATH,
+  FEED_PATH,
+  REQUEST_TIMEOUT_MS,
+} from '@/models/apiRequests';
 import { zSearchEntry } from '@/models/generated/zod.gen';
-
-const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface TaggedBody<Body> {
   body: Body;
@@ -67,10 +72,10 @@ export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedC
   }
 
   return {
-    fetchFeed: (etag) => fetchIfChanged('/feed', etag, parseFeed),
-    fetchDayIndex: (etag) => fetchIfChanged('/days/index.json', etag, parseDayIndex),
+    fetchFeed: (etag) => fetchIfChanged(FEED_PATH, etag, parseFeed),
+    fetchDayIndex: (etag) => fetchIfChanged(DAY_INDEX_PATH, etag, parseDayIndex),
     async fetchDay(fileKey) {
-      const response = await sendRequest(`/days/${encodeURIComponent(fileKey)}.json`);
+      const response = await sendRequest(buildDayFilePath(fileKey));
       return parseEvents(response.data, logWarning);
     },
     async fetchSearchYear(year, etag) {
@@ -85,7 +90,7 @@ export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedC
       }
     },
     async fetchEvent(eventId) {
-      const { status, data } = await sendRequest(`/events/${encodeURIComponent(eventId)}.json`, [
+      const { status, data } = await sendRequest(buildEventFilePath(eventId), [
         HttpStatusCode.NotFound,
         HttpStatusCode.Gone,
       ]);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '@/constants/theme';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import type { ReportedEvent, SourceRef } from '@/models/api';
-import { getDisplayHost } from '@/models/links';
+import { getSourceLabels } from '@/models/eventCredit';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -23,24 +23,25 @@ export function SourceList({ sources, attribution }: SourceListProps): ReactNode
   const openUrl = useOpenUrl();
   return (
     <View style={styles.list}>
-      {sources.map(({ outlet, headline, url }, index) => (
-        <Touchable
-          key={index}
-          role="link"
-          label={t('openSource', { outlet })}
-          onPress={() => openUrl(url)}
-        >
-          <Card style={styles.source}>
-            <View style={styles.texts}>
-              <Text weight="medium">{headline || outlet}</Text>
-              <Text variant="metadata">
-                {headline ? `${outlet} · ${getDisplayHost(url)}` : getDisplayHost(url)}
-              </Text>
-            </View>
-            <Icon icon={faArrowUpRightFromSquare} size={14} color={colors.action} />
-          </Card>
-        </Touchable>
-      ))}
+      {sources.map((source, index) => {
+        const { title, detail } = getSourceLabels(source);
+        return (
+          <Touchable
+            key={index}
+            role="link"
+            label={t('openSource', { outlet: source.outlet })}
+            onPress={() => openUrl(source.url)}
+          >
+            <Card style={styles.source}>
+              <View style={styles.texts}>
+                <Text weight="medium">{title}</Text>
+                <Text variant="metadata">{detail}</Text>
+              </View>
+              <Icon icon={faArrowUpRightFromSquare} size={14} color={colors.action} />
+            </Card>
+          </Touchable>
+        );
+      })}
       {attribution && (
         <Touchable
           role="link"

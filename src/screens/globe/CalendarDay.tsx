@@ -4,12 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii } from '@/constants/theme';
+import { colors, getDayShadeOpacity, radii } from '@/constants/theme';
 import type { UtcDate } from '@/models/calendar';
 import { formatDate, formatDayOfMonth } from '@/models/timeFormat';
-
-/** Above this opacity the day's text would fall below a contrast of 4.5:1. */
-const MAX_SHADE_OPACITY = 0.5;
 
 interface CalendarDayProps {
   date: UtcDate;
@@ -30,7 +27,7 @@ export function CalendarDay({
 }: CalendarDayProps): ReactNode {
   const { t } = useTranslation('globe');
   const textColor = isSelected ? colors.textOnFill : colors.text;
-  const shade = { opacity: (MAX_SHADE_OPACITY * count) / maxCount };
+  const shade = { opacity: getDayShadeOpacity(count, maxCount) };
   return (
     <Touchable
       label={t('dayLabel', { date: formatDate(date), count })}

@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import type { ReportedEvent } from '@/models/api';
 import { hasCoordinates } from '@/models/eventGeometry';
-import { formatUtcClockTime, hasReportedTime } from '@/models/timeFormat';
+import { formatEventClockTime } from '@/models/timeFormat';
 
 interface DayEventRowProps {
   event: ReportedEvent;
@@ -23,7 +23,7 @@ export function DayEventRow({ event, onOpenEvent }: DayEventRowProps): ReactNode
   return (
     <EventRow
       event={event}
-      time={hasReportedTime(event) ? formatUtcClockTime(Date.parse(event.occurredAt)) : undefined}
+      time={formatEventClockTime(event)}
       detail={hasCoordinates(event) ? source?.outlet : t('locationNotReported')}
       onPress={() => onOpenEvent(event)}
       accessory={

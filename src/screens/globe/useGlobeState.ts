@@ -6,6 +6,7 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { useServices } from '@/hooks/useServices';
 import type { ReportedEvent } from '@/models/api';
 import { getDefaultDate, getUtcDate, type UtcDate } from '@/models/calendar';
+import { includeEvent } from '@/models/eventScene';
 
 import type { DatePickerProps } from './ArchiveRail';
 import { type PlaybackController, usePlayback } from './usePlayback';
@@ -53,10 +54,7 @@ export function useGlobeState(): GlobeState {
     () => new Map(dayIndex.map(({ date, count }) => [date, count])),
     [dayIndex],
   );
-  const events = useMemo(() => {
-    const isMissing = focusedEvent && !day.events.some(({ id }) => id === focusedEvent.id);
-    return isMissing ? [...day.events, focusedEvent] : day.events;
-  }, [day.events, focusedEvent]);
+  const events = useMemo(() => includeEvent(day.events, focusedEvent), [day.events, focusedEvent]);
   const replay = usePlayback(events);
 
   function showWholeDay(): void {

@@ -14,6 +14,7 @@ export function KindBadge({ event }: { event: ReportedEvent }): ReactNode {
     <span
       role="img"
       aria-label={KIND_NAMES[event.kind]}
+      title={KIND_NAMES[event.kind]}
       className="kind-badge"
       style={{ backgroundColor: getSeverityColor(event.severity) }}
     >

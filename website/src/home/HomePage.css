@@ -52,6 +52,16 @@
 
     > .globe-view {
       position: fixed;
+
+      /* Darkens the map behind the brand, so that it keeps its contrast. */
+      &::after {
+        position: absolute;
+        inset: 0 0 auto;
+        height: 5rem;
+        background: linear-gradient(var(--color-bar), transparent);
+        content: '';
+        pointer-events: none;
+      }
     }
 
     > .footer {
@@ -105,6 +115,20 @@
       border-top: 1px solid var(--color-card-outline);
       border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
       animation: slide-in 200ms ease-out;
+    }
+
+    .details-pane__header {
+      padding-top: 10px;
+
+      /* The sheet's handle. */
+      &::before {
+        position: absolute;
+        inset: 6px calc(50% - 18px) auto;
+        height: 4px;
+        border-radius: var(--radius-pill);
+        background: var(--color-sheet-handle);
+        content: '';
+      }
     }
 
     .panel__scroller {

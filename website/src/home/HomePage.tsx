@@ -13,6 +13,7 @@ import { MapControls, type ViewMode } from './map/MapControls';
 import { Masthead } from './Masthead';
 import { Panel } from './panel/Panel';
 import { Toolbar } from './toolbar/Toolbar';
+import { useFocusRecovery } from './useFocusRecovery';
 import { type HomeState, useHomeState } from './useHomeState';
 
 /** Returns what a narrow screen shows. A wide one has room for the globe and the panel together. */
@@ -30,8 +31,10 @@ export function HomePage(): ReactNode {
   const [hasGlobe, setHasGlobe] = useState(true);
   const { day, selectedEvent, replay } = state;
   const selectedEventId = selectedEvent?.id ?? null;
+  const view = hasGlobe ? getNarrowView(state, viewMode) : 'without-globe';
+  useFocusRecovery(view);
 
-  const subject = selectedEvent?.title ?? (!state.lookup && day.date && formatDate(day.date));
+  const subject = selectedEvent?.title ?? (day.date && formatDate(day.date));
   useEffect(() => {
     document.title = subject ? `${subject} · Groundtrack` : 'Groundtrack';
   }, [subject]);
@@ -53,7 +56,7 @@ export function HomePage(): ReactNode {
 
   // The panel comes last, so that Tab reaches every control before a long list of links.
   return (
-    <div className="home" data-view={hasGlobe ? getNarrowView(state, viewMode) : 'without-globe'}>
+    <div className="home" data-view={view}>
       <Masthead />
       <Toolbar day={day} />
       {hasGlobe && (

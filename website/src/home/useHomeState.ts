@@ -3,6 +3,7 @@ import { navigate } from 'wouter/use-browser-location';
 
 import type { ReportedEvent } from '@/models/api';
 import { getUtcDate } from '@/models/calendar';
+import { includeEvent } from '@/models/eventScene';
 
 import { type Day, useDay } from './data/useDay';
 import { type EventLookupState, useEventLookup } from './data/useEventLookup';
@@ -30,11 +31,12 @@ export function useHomeState(): HomeState {
   const lookup = useEventLookup(eventId);
   const selectedEvent = lookup?.status === 'found' ? lookup.event : null;
   const requestedDate = selectedEvent ? getUtcDate(selectedEvent.occurredAt) : dayParam;
-  const day = useDay(requestedDate, lookup?.status === 'loading');
-  const events = useMemo(() => {
-    const isListed = day.events.some(({ id }) => id === selectedEvent?.id);
-    return selectedEvent && !isListed ? [...day.events, selectedEvent] : day.events;
-  }, [day.events, selectedEvent]);
+  // Another day's events beside "This report was retracted" would read as that report.
+  const day = useDay(requestedDate, lookup === null);
+  const events = useMemo(
+    () => includeEvent(day.events, selectedEvent),
+    [day.events, selectedEvent],
+  );
   const replay = useReplay(events, day.date, selectedEvent?.id ?? null);
 
   function openEvents(eventIds: string[]): void {

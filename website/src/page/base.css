@@ -23,6 +23,7 @@
     font-size: 0.9375rem;
     line-height: 1.47;
     overflow-wrap: anywhere;
+    text-wrap: pretty;
   }
 
   a {
@@ -63,6 +64,10 @@
   :focus-visible {
     outline: 2px solid var(--color-action);
     outline-offset: 2px;
+  }
+
+  [data-focus-fallback] {
+    outline: none;
   }
 
   .section-title {

@@ -3,15 +3,13 @@ import './MonthCalendar.css';
 import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 
+import { getDayShadeOpacity } from '@/constants/theme';
 import { getMonthStart, listMonthWeeks, type UtcDate } from '@/models/calendar';
 import { formatDayOfMonth, formatWeekday } from '@/models/timeFormat';
 
 import { getEventCount } from '../data/archive';
 import { type DatePickerProps, formatDayCount, formatDayLabel, getDateForKey } from './datePicker';
 import { MonthStepper } from './MonthStepper';
-
-/** Above this opacity the day's text would fall below a contrast of 4.5:1. */
-const MAX_SHADE_OPACITY = 0.5;
 
 interface MonthCalendarProps extends DatePickerProps {
   onSelect: (date: UtcDate) => void;
@@ -55,7 +53,7 @@ export function MonthCalendar({ archive, selectedDate, onSelect }: MonthCalendar
       >
         <span
           className="calendar__shade"
-          style={{ opacity: (MAX_SHADE_OPACITY * getCount(date)) / maxCount }}
+          style={{ opacity: getDayShadeOpacity(getCount(date), maxCount) }}
         />
         {formatDayOfMonth(date)}
         <small>{date <= today && formatDayCount(date, archive)}</small>

@@ -7,12 +7,17 @@ import {
   parseEvents,
   parseFeed,
 } from '@/models/apiParsing';
+import {
+  buildDayFilePath,
+  buildEventFilePath,
+  DAY_INDEX_PATH,
+  FEED_PATH,
+  REQUEST_TIMEOUT_MS,
+} from '@/models/apiRequests';
 import { MINUTE_MS } from '@/models/calendar';
 
 /** How often an open page asks for newly published events. */
 export const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
-
-const REQUEST_TIMEOUT_MS = 10_000;
 
 async function fetchJson(
   path: string,
@@ -26,22 +31,21 @@ async function fetchJson(
 }
 
 export async function fetchFronts(): Promise<Front[]> {
-  const { body } = await fetchJson('/feed');
+  const { body } = await fetchJson(FEED_PATH);
   return parseFeed(body, console.warn).fronts;
 }
 
 export async function fetchDayIndex(): Promise<DayIndexEntry[]> {
-  const { body } = await fetchJson('/days/index.json');
+  const { body } = await fetchJson(DAY_INDEX_PATH);
   return parseDayIndex(body, console.warn);
 }
 
 export async function fetchDay(fileKey: string): Promise<ReportedEvent[]> {
-  const { body } = await fetchJson(`/days/${encodeURIComponent(fileKey)}.json`);
+  const { body } = await fetchJson(buildDayFilePath(fileKey));
   return parseEvents(body, console.warn);
 }
 
 export async function fetchEvent(eventId: string): Promise<EventLookup> {
-  const path = `/events/${encodeURIComponent(eventId)}.json`;
-  const { status, body } = await fetchJson(path, [200, 404, 410]);
+  const { status, body } = await fetchJson(buildEventFilePath(eventId), [200, 404, 410]);
   return parseEventLookup(status, body);
 }

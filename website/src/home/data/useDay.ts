@@ -7,6 +7,7 @@ import { getDefaultDate, getUtcDate, type UtcDate } from '@/models/calendar';
 import { fetchDay, fetchDayIndex, REFRESH_INTERVAL_MS } from './apiClient';
 import { type Archive, buildArchive } from './archive';
 
+export const DAY_INDEX_QUERY_KEY = 'dayIndex';
 export const DAY_QUERY_KEY = 'day';
 
 const PAGE_LOAD_TIME_MS = Date.now();
@@ -21,10 +22,10 @@ export interface Day {
   retryLoad: () => void;
 }
 
-/** Loads the day that requestedDate names. With null it loads the default day, unless isDeferred. */
-export function useDay(requestedDate: string | null, isDeferred: boolean): Day {
+/** Loads the day that requestedDate names. With null it loads the latest day if hasDefault. */
+export function useDay(requestedDate: string | null, hasDefault: boolean): Day {
   const indexQuery = useQuery({
-    queryKey: ['dayIndex'],
+    queryKey: [DAY_INDEX_QUERY_KEY],
     queryFn: fetchDayIndex,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
@@ -34,7 +35,7 @@ export function useDay(requestedDate: string | null, isDeferred: boolean): Day {
 
   function resolveDate(): UtcDate | null {
     if (requestedDate) return archive.dates.includes(requestedDate) ? requestedDate : null;
-    return dayIndex && !isDeferred ? getDefaultDate(dayIndex, today) : null;
+    return dayIndex && hasDefault ? getDefaultDate(dayIndex, today) : null;
   }
 
   const date = resolveDate();

@@ -4,7 +4,7 @@ import type { ReportedEvent } from '@/models/api';
 import type { EventLookup } from '@/models/apiParsing';
 
 import { fetchEvent } from './apiClient';
-import { DAY_QUERY_KEY } from './useDay';
+import { DAY_INDEX_QUERY_KEY, DAY_QUERY_KEY } from './useDay';
 
 export type EventLookupState =
   EventLookup | { status: 'loading' } | { status: 'failed'; retryLookup: () => void };
@@ -12,12 +12,22 @@ export type EventLookupState =
 function findInLoadedDays(
   queryClient: QueryClient,
   eventId: string | null,
-): EventLookup | undefined {
-  const event = queryClient
+): ReportedEvent | undefined {
+  return queryClient
     .getQueriesData<ReportedEvent[]>({ queryKey: [DAY_QUERY_KEY] })
     .flatMap(([, events]) => events ?? [])
     .findLast(({ id }) => id === eventId);
-  return event && { status: 'found', event };
+}
+
+/** Fetches the event, and reloads its day when that lists an outdated or retracted copy. */
+async function revalidateEvent(queryClient: QueryClient, eventId: string): Promise<EventLookup> {
+  const lookup = await fetchEvent(eventId);
+  const listedEvent = findInLoadedDays(queryClient, eventId);
+  const updatedAt = lookup.status === 'found' ? lookup.event.updatedAt : null;
+  if (listedEvent && listedEvent.updatedAt !== updatedAt) {
+    void queryClient.invalidateQueries({ queryKey: [DAY_INDEX_QUERY_KEY] });
+  }
+  return lookup;
 }
 
 /**
@@ -28,8 +38,11 @@ export function useEventLookup(eventId: string | null): EventLookupState | null 
   const queryClient = useQueryClient();
   const { data, isError, refetch } = useQuery({
     queryKey: ['event', eventId],
-    queryFn: eventId ? () => fetchEvent(eventId) : skipToken,
-    initialData: () => findInLoadedDays(queryClient, eventId),
+    queryFn: eventId ? () => revalidateEvent(queryClient, eventId) : skipToken,
+    initialData(): EventLookup | undefined {
+      const event = findInLoadedDays(queryClient, eventId);
+      return event && { status: 'found', event };
+    },
     staleTime: 0,
   });
   if (!eventId) return null;

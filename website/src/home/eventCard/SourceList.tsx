@@ -3,8 +3,8 @@ import './SourceList.css';
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import type { ReactNode } from 'react';
 
-import type { ReportedEvent } from '@/models/api';
-import { getDisplayHost } from '@/models/links';
+import type { ReportedEvent, SourceRef } from '@/models/api';
+import { getSourceLabels } from '@/models/eventCredit';
 
 import { ExternalLink } from '../../components/ExternalLink';
 import { Icon } from '../../components/Icon';
@@ -13,19 +13,8 @@ export function SourceList({ event }: { event: ReportedEvent }): ReactNode {
   const { sources, attribution } = event;
   return (
     <ul aria-label="Sources" className="sources">
-      {sources.map(({ outlet, headline, url }, index) => (
-        <li key={index}>
-          <ExternalLink href={url} className="sources__report card hoverable">
-            <span>
-              {headline || outlet}
-              <span className="metadata">
-                {headline && `${outlet} · `}
-                {getDisplayHost(url)}
-              </span>
-            </span>
-            <Icon icon={faArrowUpRightFromSquare} size={13} />
-          </ExternalLink>
-        </li>
+      {sources.map((source, index) => (
+        <SourceRow key={index} source={source} />
       ))}
       {attribution && (
         <li>
@@ -35,5 +24,20 @@ export function SourceList({ event }: { event: ReportedEvent }): ReactNode {
         </li>
       )}
     </ul>
+  );
+}
+
+function SourceRow({ source }: { source: SourceRef }): ReactNode {
+  const { title, detail } = getSourceLabels(source);
+  return (
+    <li>
+      <ExternalLink href={source.url} className="sources__report card hoverable">
+        <span>
+          {title}
+          <span className="metadata">{detail}</span>
+        </span>
+        <Icon icon={faArrowUpRightFromSquare} size={13} />
+      </ExternalLink>
+    </li>
   );
 }

@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import type { StatusMessageProps } from '../../components/StatusMessage';
 import { getDayMessage } from '../dayMessage';
-import { ReplayBar } from '../replay/ReplayBar';
+import { ReplayBar, ReplayBarSkeleton } from '../replay/ReplayBar';
 import { ReplayCaption } from '../replay/ReplayCaption';
 import type { HomeState } from '../useHomeState';
 
@@ -30,7 +30,7 @@ export function MapControls({ state, viewMode, onViewModeChange }: MapControlsPr
   const showList = (): void => onViewModeChange('list');
 
   return (
-    <section aria-label="Replay" className="map-controls">
+    <section aria-label="Replay" tabIndex={-1} className="map-controls" data-focus-fallback>
       {dayMessage && <MapNotice {...dayMessage} />}
       {isDayUnlocated && (
         <MapNotice
@@ -41,6 +41,7 @@ export function MapControls({ state, viewMode, onViewModeChange }: MapControlsPr
       )}
       <ReplayCaption replay={replay} onOpenEvent={(eventId) => state.openEvents([eventId])} />
       <div className="map-controls__row">
+        {day.status === 'loading' && !state.lookup && <ReplayBarSkeleton />}
         {replay.timeline.entries.length > 0 && (
           <ReplayBar
             replay={replay}

@@ -1,7 +1,3 @@
-.details-pane {
-  outline: none;
-}
-
 .details-pane__header {
   position: sticky;
   top: 0;

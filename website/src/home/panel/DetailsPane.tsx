@@ -1,7 +1,7 @@
 import './DetailsPane.css';
 
 import { faAngleLeft } from '@fortawesome/free-solid-svg-icons/faAngleLeft';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Link } from 'wouter';
 import { navigate } from 'wouter/use-browser-location';
 
@@ -28,16 +28,16 @@ export function DetailsPane({
   children,
 }: DetailsPaneProps): ReactNode {
   const paneRef = useRef<HTMLElement>(null);
+  const [opener] = useState(document.activeElement);
   const dayPath = buildDayPath(date);
 
   useEffect(() => {
-    const opener = document.activeElement;
     paneRef.current?.focus({ preventScroll: true });
     return () => {
       const isFocusLost = document.activeElement === document.body;
       if (isFocusLost && opener instanceof HTMLElement) opener.focus();
     };
-  }, []);
+  }, [opener]);
 
   useEffect(() => {
     function closeOnEscape({ key }: KeyboardEvent): void {
@@ -48,7 +48,13 @@ export function DetailsPane({
   }, [dayPath]);
 
   return (
-    <section ref={paneRef} aria-label={label} tabIndex={-1} className="details-pane">
+    <section
+      ref={paneRef}
+      aria-label={label}
+      tabIndex={-1}
+      className="details-pane"
+      data-focus-fallback
+    >
       <div className="details-pane__header">
         <Link href={dayPath} className="details-pane__back text-link">
           <Icon icon={faAngleLeft} size={14} />

@@ -41,10 +41,18 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 4px 8px;
+
+  time {
+    color: var(--color-text);
+    font-weight: 500;
+  }
 }
 
 .event-row__note {
+  display: flex;
   flex-basis: 100%;
+  align-items: center;
+  gap: 5px;
 }
 
 .event-row__badge {

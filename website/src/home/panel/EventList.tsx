@@ -1,13 +1,14 @@
 import './EventList.css';
 
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 
 import { FRONT_NAMES } from '@/constants/vocabulary';
 import type { ReportedEvent } from '@/models/api';
 import { hasCoordinates } from '@/models/eventGeometry';
-import { formatUtcClockTime, hasReportedTime } from '@/models/timeFormat';
+import { formatEventClockTime } from '@/models/timeFormat';
 
 import { ExternalLink } from '../../components/ExternalLink';
 import { Icon } from '../../components/Icon';
@@ -40,10 +41,7 @@ function scrollToRow(row: HTMLLIElement | null): void {
 /** A link to the event's card, beside a direct link to its first source. */
 function EventRow({ event, isCurrent }: { event: ReportedEvent; isCurrent: boolean }): ReactNode {
   const [source] = event.sources;
-  const details = [
-    hasReportedTime(event) && formatUtcClockTime(Date.parse(event.occurredAt)),
-    source?.outlet,
-  ];
+  const clockTime = formatEventClockTime(event);
   return (
     <li
       ref={isCurrent ? scrollToRow : null}
@@ -55,9 +53,13 @@ function EventRow({ event, isCurrent }: { event: ReportedEvent; isCurrent: boole
           <span className="event-row__title">{event.title}</span>
           <span className="event-row__details metadata">
             <span className="tag">{FRONT_NAMES[event.theater]}</span>
-            <span>{details.filter(Boolean).join(' · ')}</span>
+            {clockTime && <time dateTime={event.occurredAt}>{clockTime}</time>}
+            <span>{source?.outlet}</span>
             {!hasCoordinates(event) && (
-              <span className="event-row__note">Location not reported</span>
+              <span className="event-row__note">
+                <Icon icon={faLocationDot} size={12} />
+                Location not reported
+              </span>
             )}
           </span>
         </span>

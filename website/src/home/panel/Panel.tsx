@@ -30,7 +30,7 @@ export function Panel({ state, hasGlobe }: { state: HomeState; hasGlobe: boolean
       {!hasGlobe && (
         <Banner
           icon={faEarthAfrica}
-          message="The globe isn’t available, so this is the list."
+          message="The globe isn’t available"
           action={{ label: 'Retry globe', onClick: () => location.reload() }}
         />
       )}

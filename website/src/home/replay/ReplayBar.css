@@ -16,6 +16,7 @@
   display: flex;
   justify-content: space-between;
   gap: 6px;
+  font-variant-numeric: tabular-nums;
   white-space: nowrap;
 
   strong {
@@ -24,7 +25,18 @@
     text-overflow: ellipsis;
   }
 
-  @media (width < 360px) {
+  @media (width < 22.5em) {
     font-size: 0.75rem;
   }
+}
+
+.replay-bar__button-skeleton {
+  width: var(--size-touch-target);
+  height: var(--size-touch-target);
+  border-radius: var(--radius-pill);
+}
+
+.replay-bar__track-skeleton {
+  flex: 1;
+  height: 8px;
 }

@@ -45,3 +45,12 @@ export function ReplayBar({ replay, idleLabel }: { replay: Replay; idleLabel: st
     </div>
   );
 }
+
+export function ReplayBarSkeleton(): ReactNode {
+  return (
+    <div className="replay-bar glass">
+      <span className="skeleton replay-bar__button-skeleton" />
+      <span className="skeleton replay-bar__track-skeleton" />
+    </div>
+  );
+}

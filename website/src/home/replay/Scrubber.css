@@ -18,7 +18,7 @@
 
   span {
     position: absolute;
-    border-radius: inherit;
+    border-radius: var(--radius-pill);
   }
 }
 
@@ -32,4 +32,12 @@
   width: 3px;
   height: 10px;
   background: var(--color-accent);
+}
+
+.scrubber__thumb {
+  top: -4px;
+  width: 12px;
+  height: 12px;
+  margin-left: -6px;
+  background: var(--color-text);
 }

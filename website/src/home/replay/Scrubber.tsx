@@ -44,6 +44,9 @@ export function Scrubber({ replay, positionMs, children }: ScrubberProps): React
             style={{ left: formatPercentage(stageTimesMs.impact) }}
           />
         ))}
+        {replay.playback && (
+          <span className="scrubber__thumb" style={{ left: formatPercentage(positionMs) }} />
+        )}
       </div>
       <input
         type="range"
