@@ -25,6 +25,8 @@ func newGroup(name string, origin *territory) *actor {
 	return &actor{name: name, adjective: name, territory: origin}
 }
 
+var houthis = &actor{name: "Houthis", adjective: "Houthi", isPlural: true, territory: yemen}
+
 var actors = newPhraseTable([]phraseRow[*actor]{
 	{newState("Russia", "Russian", russia), `russia(n)`},
 	{newState("Ukraine", "Ukrainian", ukraine), `ukraine; ukrainian; sbu; zelenskyy|zelensky`},
@@ -55,7 +57,7 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{newState("UAE", "Emirati", nil), `uae; united arab emirates; emirati`},
 	{newState("Turkey", "Turkish", nil), `turkey; turkish`},
 
-	{&actor{name: "Houthis", adjective: "Houthi", isPlural: true, territory: yemen}, `yemen(i)? 's? houthi(s); ansar allah`},
+	{houthis, `yemen(i)? 's? houthi(s); ansar allah`},
 	{newAirPower("Saudi Arabia", "Saudi", nil), `saudi arabia(n)?`},
 	{&actor{name: "Saudi-led coalition", adjective: "Saudi-led", strikesByAir: true}, `saudi arabia(n)? led`},
 	{newGroup("Yemeni army", nil), `yemen(i) 's? government|armed? forces|army|military|troops; yemeni air force`},
@@ -86,7 +88,7 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{newGroup("ADF", nil), `allied democratic forces; adf`},
 	{newGroup("CODECO", nil), `codeco`},
 	{newGroup("Wazalendo", nil), `wazalendo`},
-	{newGroup("Congolese army", nil), `fardc; congolese armed? forces|army|military; armed? forces|army of the democratic republic of the congo`},
+	{newGroup("Congolese army", nil), `fardc; congolese armed? forces|army|military|troops; armed? forces|army of the democratic republic of the congo`},
 
 	// Names that contain an actor's name but refer to something else.
 	{nil, `syrian observatory; united kingdom|uk maritime trade; uk maritime; times of israel; south sudan(ese); iran international`},

@@ -7,10 +7,10 @@ var (
 	affiliations = newPhraseSet(`
 		backed|aligned|allied|affiliated|linked|supported|flagged|owned|operated|made|built|supplied|controlled|occupied|held|annexed|based|bound`)
 	// privatePersons have a nationality but do not act for their state.
-	privatePersons = newPhraseSet(`national(s) in|,|who|at|near|is; citizen(s)|civilian(s)|man|woman|driver|activist(s)|extremist(s); far right`)
+	privatePersons = newPhraseSet(`national(s) in|,|who|at|near|is; citizen(s)|civilian(s)|man|woman|driver|activist(s)|extremist(s)|crowds; far right`)
 	oppositions    = newPhraseSet(`anti|pro|former`)
 	// prepositions end the head of a subject, so that "A strike on Israeli troops" has no actor.
-	prepositions = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying; backed|supported by`)
+	prepositions = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying|using; backed|supported by`)
 	// ownForces refer back to the speaker.
 	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; air defense(s)|defence(s); the country 's`)
 
@@ -18,7 +18,7 @@ var (
 		's? ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + attackNouns + `|` + projectileNouns +
 		`|artillery|fire|gunfire|bomb(s)|shell(s)|mortar|operation(s)|shooting(s)`)
 	attackVerbsAfterActor = newPhraseSet(`
-		defense|defence|armed|air|special|security? force(s)? troops|soldiers|military|army|militants|fighters|rebels|gunmen|insurgents|jets|warplanes|tanks? ` +
+		defense|defence|armed|air|special|security? force(s)? troops|soldiers|military|army|militants|fighters|rebels|gunmen|insurgents|jets|warplanes|tank(s)? ` +
 		`launch(es/ed)|open(s/ed)|fire(s/d)|attack(s/ed)|shell(s/ed)|strike(s)|struck|bomb(s/ed)|raid(s/ed)|storm(s/ed)|ambush(es/ed)|shoot(s)`)
 	agentPrefixes = newPhraseSet(`by|from the|an|a? paramilitary|rebel|islamist|jihadist|militant? group?; by the? … backed|affiliated|linked|aligned`)
 	nonAgentVerbs = newPhraseSet(`held|run|down|besieged|intercepted|downed|repelled|captured`)
@@ -38,11 +38,11 @@ var (
 // modifierTerms can stand between an actor and its attack: "Russian overnight ballistic missile strike".
 const modifierTerms = `#|^|and|air|force(s)|military|army|navy|naval|defense|defence|armed|aerial|ground|overnight|retaliatory|targeted|` +
 	`double|tap|ballistic|cruise|hypersonic|guided|glide|cluster|anti|ship|tank|long|range|kamikaze|suicide|car|fpv|sea|shahed|geran|` +
-	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|reconnaissance|surveillance|` +
+	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|reconnaissance|surveillance|munition|surprise|` +
 	`militant|rebel|drone|missile|rocket|artillery?`
 
 // listActors returns the actors in tokens that are named in their own right.
-func listActors(tokens passage) []match[*actor] {
+func listActors(tokens tokenList) []match[*actor] {
 	var named []match[*actor]
 	for _, found := range actors.findAll(tokens) {
 		isQualifier := affiliations.startsAt(tokens, found.end) || privatePersons.startsAt(tokens, found.end) || oppositions.endsAt(tokens, found.start)
@@ -54,7 +54,7 @@ func listActors(tokens passage) []match[*actor] {
 }
 
 // findHeadActor returns the actor that a noun phrase refers to, or nil when there is none or it is in doubt.
-func findHeadActor(nounPhrase passage) *actor {
+func findHeadActor(nounPhrase tokenList) *actor {
 	head := prepositions.cutBefore(nounPhrase)
 	if named := listActors(head); len(named) > 0 && !doubtMarkers.occursIn(head) {
 		return named[0].value
@@ -96,7 +96,7 @@ func (r *report) findAttacker() *actor {
 		if r.isDefender(named) || !isNamedAsAttacker(clause, named) {
 			continue
 		}
-		if doubtMarkers.occursIn(clause.slice(named.start-5, named.start)) {
+		if doubtMarkers.occursIn(clause.sliceTokens(named.start-5, named.start)) {
 			return nil
 		}
 		return named.value
@@ -116,7 +116,7 @@ func (r *report) isDefender(named match[*actor]) bool {
 }
 
 // isNamedAsAttacker accepts "a Russian drone strike", "when Russian forces shell" and "by Russia".
-func isNamedAsAttacker(clause passage, named match[*actor]) bool {
+func isNamedAsAttacker(clause tokenList, named match[*actor]) bool {
 	isLocation := locatives.endsAt(clause, named.start) && knownNames.startsAt(clause, named.start)
 	if attack, ok := attacksAfterActor.matchAt(clause, named.end); ok && !installations.startsAt(clause, attack.end) && (!isLocation || attack.end > named.end+1) {
 		return true
@@ -131,10 +131,10 @@ func isNamedAsAttacker(clause passage, named match[*actor]) bool {
 }
 
 // introducesAttacker reports whether a "by" after tokens names who attacked, as opposed to who owns or defends.
-func introducesAttacker(tokens passage) bool {
+func introducesAttacker(tokens tokenList) bool {
 	last := len(tokens) - 1
 	verb, _ := verbs.matchAt(tokens, last)
-	isParticiple := strings.HasSuffix(tokens.at(last).word, "ed") && !tokens.at(last).isCapitalized
+	isParticiple := strings.HasSuffix(tokens.getToken(last).word, "ed") && !tokens.getToken(last).isCapitalized
 	return !nonAgentVerbs.startsAt(tokens, last) && (!isParticiple || verb.value.isPhysical() || agentParticiples.startsAt(tokens, last))
 }
 

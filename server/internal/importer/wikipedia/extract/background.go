@@ -34,11 +34,11 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 		,|and warning|adding|ending|threatening|calling; triggering|activating|with|triggers air? raid? sirens
 		a|#|several|few? day(s)|hour(s)|week(s)|month(s)|shortly|just after|before; since; aimed at|to; aiming; intending
 		for the first|second|third|fourth|fifth|# time in #|a|over|days|weeks|months|years
-		to avoid|prevent|deter|counter|protect|defend
-		 in one? of? the|its|their largest|deadliest|heaviest|biggest|worst|first|most|deepest`},
+		to avoid|prevent|deter|counter|protect|defend; , with # missiles … since
+		in one? of? the|its|their largest|deadliest|heaviest|biggest|worst|first|most|deepest`},
 	{scopeAfterAction, `after; following; as; amid; amidst; before; where; although; though; due to; because`},
 	{scopeOtherClause, `
-		while ^|the|a|an|its|their|another|other; while several|more … attacks|strikes
+		while also|^|the|a|an|its|their|another|other; while several|more … attacks|strikes
 		, but ^|the; and also? say(s)|accuse(s)|threaten(s)|warn(s)|vow(s)|blame(s)|urge(s)
 		that the|it|they|officials … say(s)|said|accused|claim(s)`},
 	{scopeAside, `
@@ -56,8 +56,8 @@ var (
 )
 
 // removeBackground returns sentence without the causes, history and commentary around the reported action.
-func removeBackground(sentence passage) passage {
-	kept := make(passage, 0, len(sentence))
+func removeBackground(sentence tokenList) tokenList {
+	kept := make(tokenList, 0, len(sentence))
 	for index := 0; index < len(sentence); {
 		marker, ok := backgroundMarkers.matchAt(sentence, index)
 		switch {
@@ -85,11 +85,11 @@ func removeBackground(sentence passage) passage {
 // abbreviationLength is the number of tokens in "(RSF)".
 const abbreviationLength = 3
 
-func isAbbreviationAt(sentence passage, index int) bool {
-	return sentence[index].word == "(" && sentence.at(index+1).isCapitalized && sentence.at(index+2).word == ")"
+func isAbbreviationAt(sentence tokenList, index int) bool {
+	return sentence[index].word == "(" && sentence.getToken(index+1).isCapitalized && sentence.getToken(index+2).word == ")"
 }
 
-func namesAction(tokens passage) bool {
+func namesAction(tokens tokenList) bool {
 	for _, verb := range verbs.findAll(tokens) {
 		isDeliberate := deliberateOutcomes.startsAt(tokens, verb.start) && !isPassive(tokens, verb) && actors.occursIn(tokens[:verb.start])
 		if verb.value.isPhysical() && (verb.value != actionOutcome || isDeliberate) {
@@ -113,10 +113,10 @@ var topicShifts = newPhraseSet(`
 	comes|came|follows … after; a separate; another … ` + attackNouns)
 
 // listRelevantSentences returns the sentences up to the first change of topic, each without its background.
-func listRelevantSentences(sentences []passage) []passage {
-	relevant := []passage{removeBackground(sentences[0])}
+func listRelevantSentences(sentences []tokenList) []tokenList {
+	relevant := []tokenList{removeBackground(sentences[0])}
 	for _, sentence := range sentences[1:] {
-		if topicShifts.occursIn(sentence.slice(0, maxGapLength)) {
+		if topicShifts.occursIn(sentence.sliceTokens(0, maxGapLength)) {
 			break
 		}
 		relevant = append(relevant, removeBackground(sentence))

@@ -30,14 +30,14 @@ var (
 func (r *report) findCasualties() *string {
 	for _, sentence := range r.sentences {
 		if clause := findCasualtyClause(sentence); len(clause) > 0 {
-			return new(clause.quote(r.item.Text))
+			return new(clause.quoteText(r.item.Text))
 		}
 	}
 	return nil
 }
 
 // findCasualtyClause spans from the first casualty verb to the last, with the victims of both.
-func findCasualtyClause(sentence passage) passage {
+func findCasualtyClause(sentence tokenList) tokenList {
 	found := slices.DeleteFunc(casualtyVerbs.findAll(sentence), func(verb match[struct{}]) bool {
 		isAdjective := determiners.endsAt(sentence, verb.start) && !trailingVerbs.startsAt(sentence, verb.start)
 		isName := verb.start > 0 && sentence[verb.start].isCapitalized
@@ -60,19 +60,19 @@ func findCasualtyClause(sentence passage) passage {
 	return sentence[start : last.end+len(trimDanglingEnding(tail))]
 }
 
-func trimDanglingEnding(tokens passage) passage {
+func trimDanglingEnding(tokens tokenList) tokenList {
 	if ending, ok := danglingEndings.matchBefore(tokens, len(tokens)); ok {
 		return trimDanglingEnding(tokens[:ending.start])
 	}
 	return tokens
 }
 
-func followsVictims(sentence passage, verb match[struct{}]) bool {
+func followsVictims(sentence tokenList, verb match[struct{}]) bool {
 	return trailingVerbs.startsAt(sentence, verb.start) || auxiliaries.endsAt(sentence, verb.start) ||
-		passiveContinuations.startsAt(sentence, verb.start) || verb.end == len(sentence) || sentence.at(verb.start-1).word == "others"
+		passiveContinuations.startsAt(sentence, verb.start) || verb.end == len(sentence) || sentence.getToken(verb.start-1).word == "others"
 }
 
-func findVictimsStart(before passage) int {
+func findVictimsStart(before tokenList) int {
 	start := 0
 	for _, opener := range clauseOpeners.findAll(victimDetails.cutBefore(before)) {
 		start = opener.end
@@ -84,7 +84,7 @@ func findVictimsStart(before passage) int {
 }
 
 // measureClauseTail returns how many of the tokens after the last casualty verb belong to its clause.
-func measureClauseTail(rest passage, isPassive bool) int {
+func measureClauseTail(rest tokenList, isPassive bool) int {
 	// Stopping before "and three in Sumy" would understate the total.
 	if count, ok := furtherCounts.findFrom(rest, len(victimEndings.cutBefore(rest))); ok && !isPassive {
 		return count.end + len(commas.cutBefore(rest[count.end:]))
@@ -92,7 +92,7 @@ func measureClauseTail(rest passage, isPassive bool) int {
 	if suffix, ok := reportedSuffix.matchAt(rest, 0); ok {
 		return suffix.end
 	}
-	if isPassive && !victimDetails.startsAt(rest, 0) && rest.at(0).word != "of" {
+	if isPassive && !victimDetails.startsAt(rest, 0) && rest.getToken(0).word != "of" {
 		return 0
 	}
 	length := len(rest)

@@ -54,7 +54,7 @@ func BuildEvent(item wikitext.Item, geotags map[string]Geotag) (event.Event, Ski
 	if reason != NotSkipped {
 		return event.Event{}, reason
 	}
-	located := parsed.locate(geotags)
+	located := parsed.locateAction(geotags)
 	built := event.Event{
 		Theater:        located.front,
 		Title:          located.buildTitle(),

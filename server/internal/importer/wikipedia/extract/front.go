@@ -45,15 +45,15 @@ var (
 			jaish|jaysh ul|al adl; baluchestan insurgency; islamic state; isis; isil; antisemitism|antisemitic; synagogue in
 			somali pirates; piracy; terrorism in the? united|australia|germany|france|europe`),
 		event.FrontRedSea:    newPhraseSet(`southern transitional council; stc; al qaeda; islamic state; southern yemen|hadhramaut offensive; pirates`),
-		event.FrontSudan:     newPhraseSet(`abyei; in|,|of south sudan`),
-		event.FrontSahel:     newPhraseSet(`nigeria; benin; togo`),
+		event.FrontSudan:     newPhraseSet(`abyei; in|,|of south sudan; south sudanese state; south sudan people 's`),
+		event.FrontSahel:     newPhraseSet(`nigeria(n); borno; benin; togo`),
 		event.FrontEastCongo: newPhraseSet(`mobondo`),
 	}
 )
 
 // findFront returns the front of an item, or "" when it belongs to another conflict.
 // The innermost topic that names a front decides, then the text.
-func findFront(topics []string, lead passage) event.FrontID {
+func findFront(topics []string, lead tokenList) event.FrontID {
 	if houthiNames.occursIn(lead) {
 		return event.FrontRedSea
 	}
@@ -72,15 +72,15 @@ func findFront(topics []string, lead passage) event.FrontID {
 }
 
 // tokenizeTopics returns the tokens of all topics, innermost first.
-func tokenizeTopics(topics []string) passage {
-	var tokens passage
+func tokenizeTopics(topics []string) tokenList {
+	var tokens tokenList
 	for _, topic := range slices.Backward(topics) {
-		tokens = append(tokens, tokenize(topic+";")...)
+		tokens = append(tokens, tokenizeText(topic+";")...)
 	}
 	return tokens
 }
 
-func findFirstFront(table phraseTable[event.FrontID], tokens passage) event.FrontID {
+func findFirstFront(table phraseTable[event.FrontID], tokens tokenList) event.FrontID {
 	for _, found := range table.findAll(tokens) {
 		if found.value != "" {
 			return found.value

@@ -28,7 +28,7 @@ func (r *locatedReport) listHardware(built event.Event) []event.Hardware {
 			continue // Its hardware belongs to the location that it names.
 		}
 		for _, named := range listNamedHardware(sentence) {
-			label := sentence[named.start:named.end].quote(r.item.Text)
+			label := sentence[named.start:named.end].quoteText(r.item.Text)
 			owner := findOwner(sentence, named)
 			position := r.selectHardwarePosition(built, named.value, r.isAttackersHardware(sentence, named, owner))
 			if position == nil || slices.ContainsFunc(hardware, func(listed event.Hardware) bool { return listed.Label == label }) {
@@ -44,7 +44,7 @@ func (r *locatedReport) listHardware(built event.Event) []event.Hardware {
 	return hardware
 }
 
-func listNamedHardware(sentence passage) []match[event.HardwareType] {
+func listNamedHardware(sentence tokenList) []match[event.HardwareType] {
 	var named []match[event.HardwareType]
 	for index := 0; index < len(sentence); index++ {
 		if !sentence[index].isCapitalized {
@@ -62,7 +62,7 @@ func listNamedHardware(sentence passage) []match[event.HardwareType] {
 	return named
 }
 
-func matchShipName(sentence passage, index int) (match[event.HardwareType], bool) {
+func matchShipName(sentence tokenList, index int) (match[event.HardwareType], bool) {
 	name := takeName(sentence[index:])
 	hasPrefix := shipPrefixes.startsAt(sentence, index) && len(name) > 1
 	followsType := shipTypes.endsAt(sentence, index) && !sentence[index-1].isCapitalized
@@ -70,7 +70,7 @@ func matchShipName(sentence passage, index int) (match[event.HardwareType], bool
 }
 
 // findOwner returns the actor in the noun phrase of named: "a Russian Navy patrol ship Sergey Kotov".
-func findOwner(sentence passage, named match[event.HardwareType]) *actor {
+func findOwner(sentence tokenList, named match[event.HardwareType]) *actor {
 	start := named.start
 	for start > 0 && !ownerBoundaries.endsAt(sentence, start) && (sentence[start-1].isCapitalized || !verbs.endsAt(sentence, start)) {
 		start--
@@ -80,12 +80,12 @@ func findOwner(sentence passage, named match[event.HardwareType]) *actor {
 
 var ownerBoundaries = newPhraseSet(`a|an|the|and|with|by|of|on|at|in|using|,`)
 
-func (r *locatedReport) isAttackersHardware(sentence passage, named match[event.HardwareType], owner *actor) bool {
+func (r *locatedReport) isAttackersHardware(sentence tokenList, named match[event.HardwareType], owner *actor) bool {
 	if owner != nil && r.attacker != nil {
 		return owner == r.attacker
 	}
-	following := prepositions.cutBefore(sentence.slice(named.end, named.end+3))
-	isMeans := weapons.occursIn(following) && !installations.occursIn(following) && !auxiliaries.occursIn(following) || meansMarkers.occursIn(sentence.slice(named.start-5, named.start))
+	following := prepositions.cutBefore(sentence.sliceTokens(named.end, named.end+3))
+	isMeans := weapons.occursIn(following) && !installations.occursIn(following) && !auxiliaries.occursIn(following) || meansMarkers.occursIn(sentence.sliceTokens(named.start-5, named.start))
 	return isMeans && r.outcome != outcomeIntercepted
 }
 

@@ -75,7 +75,7 @@ var originPrefixes = newPhraseSet(projectileNouns + `|` + attackNouns + `|launch
 // findOrigin prefers the origin that the item states to the attacker's territory.
 func (r *locatedReport) findOrigin() *territory {
 	if prefix, ok := originPrefixes.findFirst(r.lead); ok {
-		source := prepositions.cutBefore(r.lead.slice(prefix.end, prefix.end+4))
+		source := prepositions.cutBefore(r.lead.sliceTokens(prefix.end, prefix.end+4))
 		if stated, ok := origins.findFirst(source); ok {
 			return stated.value
 		}
@@ -95,6 +95,6 @@ func (r *locatedReport) isInside(origin *territory) bool {
 		return false
 	}
 	return slices.ContainsFunc(r.candidates, func(found mention) bool {
-		return found.start >= r.site.start && found.relation != relationNear && origin.names.occursIn(tokenize(found.title))
+		return found.start >= r.site.start && found.relation != relationNear && origin.names.occursIn(tokenizeText(found.title))
 	})
 }

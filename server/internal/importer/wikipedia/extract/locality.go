@@ -28,15 +28,15 @@ func (r *report) findLocality(site *location) *location {
 		if !ok || !slices.Contains([]relation{relationIn, relationOn, relationNear}, found.relation) {
 			continue
 		}
-		if site == nil || r.liesIn(found, *site) {
+		if site == nil || r.isWithinSite(found, *site) {
 			return &location{mention: found}
 		}
 	}
 	return nil
 }
 
-// liesIn reports whether the sentence gives site as the surroundings of locality.
-func (r *report) liesIn(locality mention, site location) bool {
+// isWithinSite reports whether the sentence gives site as the surroundings of locality.
+func (r *report) isWithinSite(locality mention, site location) bool {
 	if prefix, ok := settlementPrefixes.matchAt(r.lead, site.end); ok && prefix.end == locality.start {
 		return true
 	}
@@ -52,10 +52,10 @@ func (r *report) matchLocality(start int) (mention, bool) {
 	}
 	name := takeName(r.lead[start:])
 	found := mention{start: start, end: start + len(name), scale: scaleTown}
-	if !isSettlementName(name) || r.lead.at(start-1).isCapitalized || !r.hasLocalityContext(found) {
+	if !isSettlementName(name) || r.lead.getToken(start-1).isCapitalized || !r.hasLocalityContext(found) {
 		return mention{}, false
 	}
-	found.name, found.relation = capitalize(name.quote(r.item.Text)), r.findRelation(found)
+	found.name, found.relation = capitalizeFirst(name.quoteText(r.item.Text)), r.findRelation(found)
 	return found, true
 }
 
@@ -65,19 +65,19 @@ func (r *report) hasLocalityContext(found mention) bool {
 	}
 	prefix, ok := areaPrefixes.matchAt(r.lead, found.end)
 	precedesArea := ok && slices.ContainsFunc(r.candidates, func(area mention) bool { return area.start == prefix.end })
-	hasComma := r.lead.at(found.end).word == ","
+	hasComma := r.lead.getToken(found.end).word == ","
 	return precedesArea && (sitePrefixes.endsAt(r.lead, found.start) || hasComma && objectPrefixes.endsAt(r.lead, found.start))
 }
 
-func isSettlementName(name passage) bool {
+func isSettlementName(name tokenList) bool {
 	return len(name) > 0 && len(name) <= maxNameLength && !titleScales.occursIn(name) && !actors.occursIn(name) &&
 		!knownNames.occursIn(name) && !demonyms.occursIn(name) && !nonSettlements.occursIn(name)
 }
 
 // takeName returns the capitalized words at the start of tokens, with the particles between them.
-func takeName(tokens passage) passage {
+func takeName(tokens tokenList) tokenList {
 	end := 0
-	for tokens.at(end).isCapitalized || nameParticles.startsAt(tokens, end) && tokens.at(end+1).isCapitalized {
+	for tokens.getToken(end).isCapitalized || nameParticles.startsAt(tokens, end) && tokens.getToken(end+1).isCapitalized {
 		end++
 	}
 	return tokens[:end]

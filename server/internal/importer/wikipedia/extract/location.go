@@ -43,7 +43,7 @@ func (r *report) findDefenderCountry() (mention, bool) {
 	if r.predicate.value != actionIntercept && !ownCountry.occursIn(r.getClause()) || defender == nil || defender == r.attacker {
 		return mention{}, false
 	}
-	known, ok := knownNames.findFirst(tokenize(defender.name))
+	known, ok := knownNames.findFirst(tokenizeText(defender.name))
 	country := known.value
 	return mention{
 		start: r.predicate.end, end: r.predicate.end, title: cmp.Or(country.title, country.name), name: country.name,
@@ -68,11 +68,11 @@ func (r *report) resolveLocations(geotags map[string]Geotag) []location {
 			locations = append(locations, location{mention: candidate, geotag: &geotag})
 		}
 	}
-	return r.removeNamesakes(locations)
+	return r.removeHomonyms(locations)
 }
 
-// removeNamesakes drops a town that lies far from the area named after it, which means that its link is wrong.
-func (r *report) removeNamesakes(locations []location) []location {
+// removeHomonyms drops a town that lies far from the area named after it, which means that its link is wrong.
+func (r *report) removeHomonyms(locations []location) []location {
 	var kept []location
 	for index, current := range locations {
 		if index+1 == len(locations) || !r.isOutside(current, locations[index+1]) {
@@ -111,12 +111,12 @@ func (l location) isExact() bool {
 
 // buildPosition requires a geotag.
 func (l location) buildPosition() event.Position {
-	position := event.Position{Lat: l.geotag.Lat, Lon: l.geotag.Lon, Estimated: !l.isExact(), Description: capitalize(l.name)}
+	position := event.Position{Lat: l.geotag.Lat, Lon: l.geotag.Lon, Estimated: !l.isExact(), Description: capitalizeFirst(l.name)}
 	switch {
 	case l.relation == relationToward:
 		position.Description = "Aimed at " + l.formatName() + "; no impact reported"
 	case l.relation == relationNear || l.relation == relationOff || l.relation == relationOver:
-		position.Description = capitalize(l.formatPhrase()) + "; exact site not reported"
+		position.Description = capitalizeFirst(l.formatPhrase()) + "; exact site not reported"
 	case position.Estimated:
 		position.Description += "; exact site not reported"
 	}

@@ -23,7 +23,7 @@ var titleScales = newPhraseTable([]phraseRow[scale]{
 		force(s)|navy|army|corps|command|movement|company|corporation|group|broadcasting|office|wildberries|hajj|submarine|highway|route
 		attack(s)|strike(s)|airstrike(s)|massacre|battle|siege|killing|assassination|bombing(s)|explosion(s)|disaster|coup|war|offensive|crisis
 		campaign|lynching|occupation|invasion|incident|shooting|border; embassy|department of; state|defense|treasury|justice|police department
-		 central bank; middle east; west africa; siberia; european russia`},
+		central bank; islamic state; middle east; west africa; siberia; european russia`},
 	{scaleFacility, `
 		airport|airbase|airfield|base|raf|hospital|plant|station|refinery|terminal|facility|complex|crossing|bridge|causeway|dam|pier|field
 		university|prison|palace|tower|mosque|church|cathedral|hotel|museum|stadium|center|centre|castle|junction|academy|confinement

@@ -57,14 +57,14 @@ func (r *report) listMentions() []mention {
 }
 
 func (r *report) isModifier(found mention) bool {
-	ownsShip := r.target.class == targetShip && found.scale > scaleSea && r.lead.at(found.end).word == "'s"
+	ownsShip := r.target.class == targetShip && found.scale > scaleSea && r.lead.getToken(found.end).word == "'s"
 	return ownsShip || routeSuffixes.startsAt(r.lead, found.end) || pastEvents.startsAt(r.lead, found.end) || found.scale > scaleTown && modifiedNouns.startsAt(r.lead, found.end)
 }
 
 // isContainer reports whether found only says where a smaller location lies: "Walikale, North Kivu",
 // "the North Darfur town of Tawila". earlier holds the mentions before it.
 func (r *report) isContainer(found mention, earlier []mention) bool {
-	followsName := r.lead.at(found.start-1).word == "," && r.lead.at(found.start-2).isCapitalized
+	followsName := r.lead.getToken(found.start-1).word == "," && r.lead.getToken(found.start-2).isCapitalized
 	followsPeer := len(earlier) > 0 && earlier[len(earlier)-1].end == found.start-1 && earlier[len(earlier)-1].scale >= found.scale
 	return found.scale > scaleTown && (followsName && !followsPeer || settlementPrefixes.startsAt(r.lead, found.end))
 }
@@ -79,9 +79,9 @@ func (r *report) matchMention(index int) (mention, bool) {
 	if !isKnown || isLinked && (linked.end > known.end || known.value.scale == scaleTown && linked.scale != scaleTown) {
 		return linked, isLinked
 	}
-	name := cmp.Or(known.value.name, r.lead[index:known.end].quote(r.item.Text))
-	found := mention{start: index, end: known.end, title: cmp.Or(known.value.title, capitalize(name)), name: name, scale: known.value.scale, isScaleKnown: true}
-	if r.lead.at(known.end).isCapitalized && !regionSuffixes.startsAt(r.lead, known.end) {
+	name := cmp.Or(known.value.name, r.lead[index:known.end].quoteText(r.item.Text))
+	found := mention{start: index, end: known.end, title: cmp.Or(known.value.title, capitalizeFirst(name)), name: name, scale: known.value.scale, isScaleKnown: true}
+	if r.lead.getToken(known.end).isCapitalized && !regionSuffixes.startsAt(r.lead, known.end) {
 		found.scale = scaleNone // The start of a longer name, such as "Gaza Humanitarian Foundation".
 	}
 	return found, true
@@ -98,7 +98,7 @@ func (r *report) matchRegionName(index int) (mention, bool) {
 	if _, isLinked := r.matchLink(index + len(words) - 1); isLinked {
 		return mention{}, false
 	}
-	name := words.quote(r.item.Text)
+	name := words.quoteText(r.item.Text)
 	return mention{start: index, end: index + len(words), title: name, name: name, scale: scaleRegion, isScaleKnown: true}, true
 }
 
@@ -115,7 +115,7 @@ func (r *report) matchLink(index int) (mention, bool) {
 		found := mention{start: index, end: end, title: link.Title, name: removeQualifier(link.Title)}
 		found.scale, found.isScaleKnown = classifyTitle(found.name)
 		if !found.isScaleKnown && strings.ContainsAny(found.name, "0123456789") {
-			found.name = label.quote(r.item.Text) // The title is a code, such as "IR-40".
+			found.name = label.quoteText(r.item.Text) // The title is a code, such as "IR-40".
 		}
 		if !slices.ContainsFunc(label, func(t token) bool { return t.isCapitalized }) || isActorName(label) {
 			found.scale = scaleNone
@@ -128,7 +128,7 @@ func (r *report) matchLink(index int) (mention, bool) {
 
 var demonyms = newPhraseSet(`palestinian(s)|bedouin(s)|druze|rohingya|christians|omani|yemeni|sudanese|cypriot|belarusian|crimean|gazan|kurdish|chechen|ethiopian|chadian|azerbaijani|maltese|israelis|ukrainians|russians|syrians`)
 
-func isActorName(label passage) bool {
+func isActorName(label tokenList) bool {
 	named, ok := actors.matchAt(label, 0)
 	return ok && named.end == len(label) || len(label) == 1 && demonyms.startsAt(label, 0)
 }
@@ -136,6 +136,7 @@ func isActorName(label passage) bool {
 // removeQualifier turns "Tyre, Lebanon" and "Tubas (city)" into the bare name.
 func removeQualifier(title string) string {
 	title = strings.NewReplacer("(air base)", "air base", "(river)", "River", "(governorate)", "Governorate").Replace(title)
+	title = strings.TrimPrefix(title, "The ")
 	if index := strings.IndexAny(title, ",("); index > 0 {
 		return strings.TrimSpace(title[:index])
 	}
@@ -147,7 +148,7 @@ func classifyTitle(name string) (scale, bool) {
 	if startsWithDigit(name) {
 		return scaleNone, true
 	}
-	tokens := tokenize(name)
+	tokens := tokenizeText(name)
 	if known, ok := knownNames.matchAt(tokens, 0); ok && known.end == len(tokens) && known.value.scale == scaleTown {
 		return scaleTown, true
 	}
@@ -185,7 +186,7 @@ func (r *report) applyRegionSuffixes(mentions []mention) {
 		separator, isListed := listSeparators.matchAt(r.lead, current.end)
 		isListed = isListed && index+1 < len(mentions) && separator.end == mentions[index+1].start && strings.HasSuffix(suffix, "s")
 		if regionSuffixes.startsAt(r.lead, current.end) {
-			suffix = r.lead[current.end : current.end+1].quote(r.item.Text)
+			suffix = r.lead[current.end : current.end+1].quoteText(r.item.Text)
 		} else if !isListed {
 			suffix = ""
 		}

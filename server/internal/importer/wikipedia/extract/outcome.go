@@ -12,6 +12,8 @@ type outcome int
 
 const (
 	outcomeStrike outcome = iota
+	// outcomeLaunched is a projectile of which neither a hit nor an interception is reported.
+	outcomeLaunched
 	outcomeIntercepted
 	outcomeMissed
 	outcomeDebris
@@ -29,8 +31,8 @@ type locatedReport struct {
 	// impactSite and interceptionSite are nil when the item gives none. site is the first of them that it gives.
 	site, impactSite, interceptionSite *location
 	otherSites                         []location
-	// locality lies inside site but has no coordinates. extent and hostTown contain site. Each can be nil.
-	locality, extent, hostTown *location
+	// locality lies inside site but has no coordinates. extent and containingTown contain site. Each can be nil.
+	locality, extent, containingTown *location
 }
 
 var (
@@ -49,7 +51,7 @@ var (
 	uncrewedMarkers = newPhraseSet(`drone(s); unmanned; uncrewed; uav(s); missile(s)`)
 )
 
-func (r *report) locate(geotags map[string]Geotag) *locatedReport {
+func (r *report) locateAction(geotags map[string]Geotag) *locatedReport {
 	located := &locatedReport{report: r, outcome: r.classifyOutcome()}
 
 	var impacts, interceptions []location
@@ -65,8 +67,11 @@ func (r *report) locate(geotags map[string]Geotag) *locatedReport {
 	located.site = cmp.Or(located.impactSite, located.interceptionSite)
 	located.otherSites = r.listOtherSites(located.impactSite, impacts)
 	located.extent = r.findExtent(located.impactSite, impacts)
-	located.hostTown = r.findHostTown(located.impactSite, impacts)
+	located.containingTown = r.findContainingTown(located.impactSite, impacts)
 	located.locality = r.findLocality(located.site)
+	if located.outcome == outcomeStrike && located.site != nil && located.site.relation == relationToward && located.site.scale < scaleCountry {
+		located.outcome = outcomeLaunched
+	}
 	return located
 }
 
@@ -103,7 +108,7 @@ func (r *report) reportsSinking() bool {
 
 // reportsHit reports whether any sentence states damage or casualties without negating them.
 func (r *report) reportsHit() bool {
-	return r.predicate.value == actionOutcome || slices.ContainsFunc(r.sentences, func(sentence passage) bool {
+	return r.predicate.value == actionOutcome || slices.ContainsFunc(r.sentences, func(sentence tokenList) bool {
 		return hitWords.occursIn(negations.cutBefore(sentence))
 	})
 }
@@ -114,13 +119,13 @@ func (r *report) reportsInterception() bool {
 	if !launchVerbs.occursIn(r.lead) || strikeNouns.occursIn(r.lead) {
 		sentences = sentences[:1]
 	}
-	return slices.ContainsFunc(sentences, func(sentence passage) bool {
+	return slices.ContainsFunc(sentences, func(sentence tokenList) bool {
 		return interceptionWords.occursIn(negations.cutBefore(sentence)) && !partialCounts.occursIn(sentence)
 	})
 }
 
 // findDownedAircraft returns the noun phrase of a crewed aircraft that the lead sentence says was shot down.
-func (r *report) findDownedAircraft() passage {
+func (r *report) findDownedAircraft() tokenList {
 	clause := r.getClause()
 	verb, ok := shootdownWords.findFirst(clause)
 	if !ok {
@@ -145,7 +150,7 @@ func (r *locatedReport) resolveAim(stated relation) relation {
 		return stated
 	case r.weapon.projectile == "":
 		return relationNear
-	case r.reportsHit():
+	case r.reportsHit() || strikeNouns.occursIn(r.lead):
 		return relationOn
 	default:
 		return relationToward

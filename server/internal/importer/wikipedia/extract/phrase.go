@@ -92,14 +92,14 @@ func (t phraseTable[V]) addPhrase(added phrase[V]) {
 	}
 }
 
-func (t term) matches(current token) bool {
+func (t term) matchesToken(current token) bool {
 	return slices.Contains(t.words, current.word) ||
 		current.isNumber && slices.Contains(t.words, "#") ||
 		current.isCapitalized && slices.Contains(t.words, "^")
 }
 
 // matchTerms returns the index after the tokens that terms match from index on, or -1.
-func matchTerms(terms []term, tokens passage, index int) int {
+func matchTerms(terms []term, tokens tokenList, index int) int {
 	if len(terms) == 0 {
 		return index
 	}
@@ -112,7 +112,7 @@ func matchTerms(terms []term, tokens passage, index int) int {
 		}
 		return -1
 	}
-	if first.matches(tokens.at(index)) {
+	if first.matchesToken(tokens.getToken(index)) {
 		if end := matchTerms(rest, tokens, index+1); end >= 0 {
 			return end
 		}
@@ -124,12 +124,12 @@ func matchTerms(terms []term, tokens passage, index int) int {
 }
 
 // matchAt returns the phrase that starts at index.
-func (t phraseTable[V]) matchAt(tokens passage, index int) (match[V], bool) {
-	candidates := t.phrasesByFirstWord[tokens.at(index).word]
-	if tokens.at(index).isNumber {
+func (t phraseTable[V]) matchAt(tokens tokenList, index int) (match[V], bool) {
+	candidates := t.phrasesByFirstWord[tokens.getToken(index).word]
+	if tokens.getToken(index).isNumber {
 		candidates = slices.Concat(candidates, t.phrasesByFirstWord["#"])
 	}
-	if tokens.at(index).isCapitalized && len(t.phrasesByFirstWord["^"]) > 0 {
+	if tokens.getToken(index).isCapitalized && len(t.phrasesByFirstWord["^"]) > 0 {
 		candidates = slices.Concat(candidates, t.phrasesByFirstWord["^"])
 	}
 	longest := match[V]{start: index, end: index}
@@ -142,9 +142,9 @@ func (t phraseTable[V]) matchAt(tokens passage, index int) (match[V], bool) {
 }
 
 // matchBefore returns the phrase whose last token is at index-1.
-func (t phraseTable[V]) matchBefore(tokens passage, index int) (match[V], bool) {
+func (t phraseTable[V]) matchBefore(tokens tokenList, index int) (match[V], bool) {
 	for start := max(0, index-maxGapLength); start < index; start++ {
-		if found, ok := t.matchAt(tokens.slice(0, index), start); ok && found.end == index {
+		if found, ok := t.matchAt(tokens.sliceTokens(0, index), start); ok && found.end == index {
 			return found, true
 		}
 	}
@@ -152,7 +152,7 @@ func (t phraseTable[V]) matchBefore(tokens passage, index int) (match[V], bool) 
 }
 
 // findFrom returns the first phrase that starts at or after index.
-func (t phraseTable[V]) findFrom(tokens passage, index int) (match[V], bool) {
+func (t phraseTable[V]) findFrom(tokens tokenList, index int) (match[V], bool) {
 	for ; index < len(tokens); index++ {
 		if found, ok := t.matchAt(tokens, index); ok {
 			return found, true
@@ -161,12 +161,12 @@ func (t phraseTable[V]) findFrom(tokens passage, index int) (match[V], bool) {
 	return match[V]{}, false
 }
 
-func (t phraseTable[V]) findFirst(tokens passage) (match[V], bool) {
+func (t phraseTable[V]) findFirst(tokens tokenList) (match[V], bool) {
 	return t.findFrom(tokens, 0)
 }
 
 // findAll returns the phrases in tokens that do not overlap, in order.
-func (t phraseTable[V]) findAll(tokens passage) []match[V] {
+func (t phraseTable[V]) findAll(tokens tokenList) []match[V] {
 	var matches []match[V]
 	for found, ok := t.findFirst(tokens); ok; found, ok = t.findFrom(tokens, found.end) {
 		matches = append(matches, found)
@@ -175,24 +175,24 @@ func (t phraseTable[V]) findAll(tokens passage) []match[V] {
 }
 
 // cutBefore returns tokens up to the first phrase, or all of tokens when there is none.
-func (t phraseTable[V]) cutBefore(tokens passage) passage {
+func (t phraseTable[V]) cutBefore(tokens tokenList) tokenList {
 	if found, ok := t.findFirst(tokens); ok {
 		return tokens[:found.start]
 	}
 	return tokens
 }
 
-func (t phraseTable[V]) occursIn(tokens passage) bool {
+func (t phraseTable[V]) occursIn(tokens tokenList) bool {
 	_, ok := t.findFirst(tokens)
 	return ok
 }
 
-func (t phraseTable[V]) startsAt(tokens passage, index int) bool {
+func (t phraseTable[V]) startsAt(tokens tokenList, index int) bool {
 	_, ok := t.matchAt(tokens, index)
 	return ok
 }
 
-func (t phraseTable[V]) endsAt(tokens passage, index int) bool {
+func (t phraseTable[V]) endsAt(tokens tokenList, index int) bool {
 	_, ok := t.matchBefore(tokens, index)
 	return ok
 }

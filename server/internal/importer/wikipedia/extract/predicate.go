@@ -18,8 +18,9 @@ var (
 	passiveContinuations = newPhraseSet(`killed|assassinated|injured|wounded|dead|destroyed|damaged in|by|and|after|during|when|following|as|,`)
 	// patientVerbs are active in form, but their subject is what was harmed.
 	patientVerbs = newPhraseSet(`
-		die(s); crash(es/ed); catch(es); caught; take(s) on water; come(s)|came under; suffer(s)
+		die(s); explode(s/d); hit(s)|struck a|#? naval|sea mine(s); crash(es/ed); catch(es); caught; take(s) on water; come(s)|came under; suffer(s)
 		sink(s)|sunk|sank in|off|near|after|following|,`)
+	relativePronouns   = newPhraseSet(`that`)
 	infinitiveMarkers  = newPhraseSet(`to`)
 	factualInfinitives = newPhraseSet(`continue(s)|begin(s) to; uses|used … to`)
 
@@ -43,7 +44,7 @@ var (
 
 // findPredicate returns the first main verb of lead, looking past any "X says that".
 // It returns false unless that verb states a physical action as a fact.
-func findPredicate(lead passage) (predicate, bool) {
+func findPredicate(lead tokenList) (predicate, bool) {
 	subjectStart := 0
 	for index := 0; index < len(lead); index++ {
 		if index > 0 && lead[index].isCapitalized {
@@ -53,7 +54,7 @@ func findPredicate(lead passage) (predicate, bool) {
 		switch {
 		case !ok && isUnlistedVerb(lead, index):
 			return findReportedAction(lead[:index], subjectStart, false)
-		case !ok, isNoun(lead, verb):
+		case !ok, isNoun(lead, verb), verb.value.isPhysical() && index > subjectStart && relativePronouns.endsAt(lead, index):
 			continue
 		case verb.value == actionReport:
 			subjectStart = skipComplementizer(lead, verb.end)
@@ -69,14 +70,14 @@ func findPredicate(lead passage) (predicate, bool) {
 
 var complementizers = newPhraseSet(`that; on x|telegram that; in a statement that`)
 
-func skipComplementizer(lead passage, index int) int {
+func skipComplementizer(lead tokenList, index int) int {
 	if found, ok := complementizers.matchAt(lead, index); ok {
 		return found.end
 	}
 	return index
 }
 
-func isPassive(lead passage, verb match[action]) bool {
+func isPassive(lead tokenList, verb match[action]) bool {
 	return auxiliaries.endsAt(lead, verb.start) || auxiliaries.startsAt(lead, verb.start) ||
 		passiveContinuations.startsAt(lead, verb.start) || patientVerbs.startsAt(lead, verb.start) ||
 		verb.value == actionOutcome && verb.start == len(lead)-1
@@ -87,13 +88,13 @@ var reportedActions = newPhraseTable([]phraseRow[action]{
 	{actionIntercept, `interception(s); intercepting; downing; shooting down`},
 	{actionCapture, `capturing; seizing`},
 	{actionClash, `clashes; fighting`},
-	{actionNone, `no; to; for; of; on; that; ceasefire; end; halt; pause`},
+	{actionNone, `no; to; for; of; on; that; ceasefire; end; halt; pause; possible; potential`},
 })
 
 // findReportedAction accepts an action that is the object of the reporting verb: "reports a drone attack on a depot".
-func findReportedAction(lead passage, subjectStart int, isComplete bool) (predicate, bool) {
+func findReportedAction(lead tokenList, subjectStart int, isComplete bool) (predicate, bool) {
 	const maxObjectLength = 7
-	object, ok := reportedActions.findFrom(lead.slice(0, subjectStart+maxObjectLength), subjectStart)
+	object, ok := reportedActions.findFrom(lead.sliceTokens(0, subjectStart+maxObjectLength), subjectStart)
 	if !ok || !isComplete || subjectStart == 0 || complementizers.endsAt(lead, subjectStart) || object.value == actionNone {
 		return predicate{}, false
 	}
@@ -101,7 +102,7 @@ func findReportedAction(lead passage, subjectStart int, isComplete bool) (predic
 }
 
 // isNoun tells "Israeli strikes on Tyre kill…" from "Israel strikes Tyre".
-func isNoun(lead passage, verb match[action]) bool {
+func isNoun(lead tokenList, verb match[action]) bool {
 	if verb.value == actionNone {
 		return false
 	}
@@ -118,7 +119,7 @@ func isNoun(lead passage, verb match[action]) bool {
 	if adverbs.startsAt(lead, next) {
 		next++
 	}
-	if lead.at(next).isCapitalized {
+	if lead.getToken(next).isCapitalized {
 		return nounPrefixes.endsAt(lead, verb.start)
 	}
 	return next >= len(lead) || nounPrefixes.endsAt(lead, verb.start) || nounSuffixes.startsAt(lead, next) ||
@@ -127,7 +128,7 @@ func isNoun(lead passage, verb match[action]) bool {
 
 // isUnlistedVerb detects a verb that is missing from verbs by its object, as in "Israel eases the blockade".
 // Without it, an attack that is only mentioned later in the sentence would be taken for the main verb.
-func isUnlistedVerb(lead passage, index int) bool {
+func isUnlistedVerb(lead tokenList, index int) bool {
 	word := lead[index].word
 	return index > 0 && len(word) > 1 && determiners.startsAt(lead, index+1) && !linkingWords.startsAt(lead, index) &&
 		!strings.HasSuffix(word, "ing") && !strings.HasSuffix(word, "ly") && !lead[index].isNumber

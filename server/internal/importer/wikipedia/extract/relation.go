@@ -27,18 +27,19 @@ var relationMarkers = newPhraseTable([]phraseRow[relation]{
 		raid(s/ed); storm(s/ed); invade(s/d); besiege(s); pound(s); destroy(s/ed/ing); damage(s/d); damaging; damage to; enter(s/ed/ing)
 		capture(s/d); capturing; recapture(s/d); recapturing; seize(s/d); seizing; retake(s/n); take(s/n); took; liberate(s/d); overrun(s)
 		reach(es/ed); encircle(s/d); surround(s); control of|over; take(s/n)|took over
-		 capture|recapture|seizure|shelling|bombing|bombardment|siege|invasion of`},
+		capture|recapture|seizure|shelling|bombing|bombardment|siege|invasion of`},
 	{relationIn, `in and around`},
 	{relationAcross, `across; throughout`},
 	{relationOver, `over; above`},
 	{relationNear, `
 		near; outside of?; around; close|next|adjacent to; ` + compassPoints + `|outskirts|vicinity|surroundings of; km|kilometers|kilometres|miles|mi|nmi from|of
-		road|highway|route|bridge between|linking|connecting`},
+		road|highway|route|bridge between`},
 	{relationOff, `off; coast of`},
 	{relationToward, `toward(s); advance(s/d)|advancing on; approaching; direction of; intended for`},
 	{relationFrom, `from inside|within?; launched|fired by … forces|militants|rebels|militias in`},
 	{relationNone, `
-		of; to; for; with; by; between; bordering; about; than; that; when; while; but; leaving; fleeing
+		of; to; for; with; by; between; bordering; about; than; that; when; while; but; leaving; fleeing; linking; connecting
+		transiting|sailing toward(s)
 		kill(s/ed/ing); injure(s/d); injuring; wound(s/ed/ing); causing; forcing; say(s); is; are; was; were`},
 })
 
@@ -59,7 +60,7 @@ func (r *report) findRelation(found mention) relation {
 	isPartial := false
 	for index := found.start; index > r.predicate.subjectStart; index-- {
 		isPartial = isPartial || partitives.endsAt(r.lead, index)
-		isInsideName := r.lead[index-1].word == "of" && r.lead.at(index-2).isCapitalized && index < found.start
+		isInsideName := r.lead[index-1].word == "of" && r.lead.getToken(index-2).isCapitalized && index < found.start
 		if isInsideName || partitives.endsAt(r.lead, index) || classifiers.endsAt(r.lead, index) || index > 1 && r.lead[index-1].isCapitalized {
 			continue
 		}
@@ -79,13 +80,13 @@ func (r *report) refineRelation(marker match[relation], found mention, isPartial
 	switch word := r.lead[marker.start].word; {
 	case (word == "at" || word == "into") && r.weapon.projectile != "" && launchVerbs.occursIn(r.lead[:marker.start]):
 		return relationToward
-	case marker.value == relationOn && (isPartial || r.lead.at(found.end).word == "'s"):
+	case marker.value == relationOn && (isPartial || r.lead.getToken(found.end).word == "'s"):
 		return relationIn
 	case marker.value == relationOff && found.scale == scaleSea:
 		return relationIn
 	case marker.value == relationFrom && word != "from" && found.scale < scaleSmallCountry:
 		return relationIn // "launched by rebels in Kosti" names the target, and "launched by rebels in Yemen" the origin.
-	case marker.value == relationOver && r.lead.at(marker.end).isNumber:
+	case marker.value == relationOver && r.lead.getToken(marker.end).isNumber:
 		return relationNone
 	default:
 		return marker.value

@@ -23,7 +23,7 @@ var (
 	severalSites      = newPhraseSet(`
 		several|multiple|various|numerous|#|many of? other|different|separate? ` + siteModifiers + ` ` + siteModifiers + ` ` +
 		`cities|towns|villages|settlements|regions|oblasts|provinces|governorates|areas|locations|sites|targets|bases|ports|airports|airfields|airbases|refineries|facilities|stations|plants|schools|hospitals|markets|camps
-		separate israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
+		villages|towns|cities|settlements of ^; separate israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
 	inclusionMarkers = newPhraseSet(`including`)
 	villageMarkers   = newPhraseSet(`village(s); settlement(s); hamlet(s); area; base; camp; neighborhood|neighbourhood`)
 	townMarkers      = newPhraseSet(`town(s); city; cities; capital`)
@@ -52,16 +52,20 @@ func (r *locatedReport) isNationwide() bool {
 		return true
 	}
 	area := cmp.Or(r.extent, r.site)
-	isOnCountry := area != nil && area.scale >= scaleSmallCountry && r.locality == nil
+	isOnCountry := area != nil && area.scale >= scaleSmallCountry && r.lead.getToken(area.start).isCapitalized && r.locality == nil
 	isMassAttack := findMaxCount(droneCounts, r.body) >= nationwideDroneCount || massAttacks.occursIn(r.lead)
-	return r.outcome == outcomeStrike && (nationwideMarkers.occursIn(r.lead) || isOnCountry && isMassAttack)
+	return r.isAttack() && (nationwideMarkers.occursIn(r.lead) || isOnCountry && isMassAttack)
+}
+
+func (r *locatedReport) isAttack() bool {
+	return r.outcome == outcomeStrike || r.outcome == outcomeLaunched
 }
 
 // findMaxCount returns the highest number that starts one of counts. The digits of a model name are not a count.
-func findMaxCount(counts phraseSet, tokens passage) int {
+func findMaxCount(counts phraseSet, tokens tokenList) int {
 	maxCount := 0
 	for _, count := range counts.findAll(tokens) {
-		if previous := tokens.at(count.start - 1); !previous.isCapitalized || count.start == 1 {
+		if previous := tokens.getToken(count.start - 1); !previous.isCapitalized || count.start == 1 {
 			maxCount = max(maxCount, tokens[count.start].parseCount())
 		}
 	}
@@ -69,7 +73,7 @@ func findMaxCount(counts phraseSet, tokens passage) int {
 }
 
 func (r *locatedReport) hasSeveralSites() bool {
-	if r.outcome != outcomeStrike && r.outcome != outcomeCaptured {
+	if !r.isAttack() && r.outcome != outcomeCaptured {
 		return false
 	}
 	isAcrossArea := slices.ContainsFunc(r.candidates, func(found mention) bool {
@@ -97,7 +101,7 @@ func (r *locatedReport) isSignificantTarget() bool {
 		return false
 	case r.target.class != targetNone, struck != nil && struck.scale == scaleFacility && struck.relation != relationNear:
 		return true
-	case r.weapon.kind == event.KindGround && smallArms.occursIn(tokenize(r.weapon.noun)):
+	case r.weapon.kind == event.KindGround && smallArms.occursIn(tokenizeText(r.weapon.noun)), r.namesOnlyVictims():
 		return false
 	default:
 		return struck != nil && struck.scale <= scaleTown

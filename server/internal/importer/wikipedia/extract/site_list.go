@@ -33,7 +33,7 @@ func (r *report) listOtherSites(site *location, locations []location) []location
 	var others []location
 	isList := false
 	for _, other := range locations {
-		if other.start <= site.start || other.getRank() != site.getRank() || strings.Contains(site.name, other.name) || strings.Contains(other.name, site.name) {
+		if other.start <= site.start || other.getRank() != site.getRank() || isSameSite(*site, other) {
 			continue
 		}
 		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {
@@ -47,6 +47,15 @@ func (r *report) listOtherSites(site *location, locations []location) []location
 		return r.listUnlocatedSites(*site)
 	}
 	return others
+}
+
+// maxTownRadiusKm is how far a facility can lie from the coordinates of its town.
+const maxTownRadiusKm = 8
+
+func isSameSite(a, b location) bool {
+	isFacilityInTown := a.scale != b.scale && a.geotag != nil && b.geotag != nil &&
+		measureDistanceKm(a.buildPosition(), b.buildPosition()) <= maxTownRadiusKm
+	return isFacilityInTown || strings.Contains(a.name, b.name) || strings.Contains(b.name, a.name)
 }
 
 // casualtyConjunctions join two counts and not two sites.
@@ -68,16 +77,16 @@ func (r *report) listUnlocatedSites(site location) []location {
 		return nil
 	}
 	var others []location
-	for _, name := range []passage{takeName(r.lead[site.end+1 : tail.end]), last} {
+	for _, name := range []tokenList{takeName(r.lead[site.end+1 : tail.end]), last} {
 		if isSettlementName(name) {
-			others = append(others, location{mention: mention{name: name.quote(r.item.Text), scale: scaleTown}})
+			others = append(others, location{mention: mention{name: name.quoteText(r.item.Text), scale: scaleTown}})
 		}
 	}
 	return others
 }
 
-// findHostTown returns the town that directly follows the facility site, or nil.
-func (r *report) findHostTown(site *location, locations []location) *location {
+// findContainingTown returns the town that directly follows the facility site, or nil.
+func (r *report) findContainingTown(site *location, locations []location) *location {
 	if site == nil || site.scale != scaleFacility {
 		return nil
 	}

@@ -6,7 +6,7 @@ var (
 	responsibilityClaims = newPhraseSet(`claim(s/ed/ing)|take(s)|took responsibility|credit; claim(s/ed) the attack(s)`)
 	passiveClaims        = newPhraseSet(`claimed by`)
 	negations            = newPhraseSet(`no|not|none|neither|without|nobody`)
-	hearsayMarkers       = newPhraseSet(`reportedly; allegedly; purportedly; is|are reported`)
+	unconfirmedMarkers   = newPhraseSet(`reportedly; allegedly; purportedly; is|are reported`)
 
 	// mediaSpeakers and privateSpeakers carry a country's adjective but do not speak for it.
 	mediaSpeakers   = newPhraseSet(`media; television; tv; newspaper; agencies; broadcaster; outlet(s); news agency|site`)
@@ -15,7 +15,7 @@ var (
 )
 
 // findSpeaker returns the party on whose word the action is reported, or nil.
-func (r *report) findSpeaker(fullLead passage) *actor {
+func (r *report) findSpeaker(fullLead tokenList) *actor {
 	if r.predicate.subjectStart > 0 {
 		return identifySpeaker(r.lead[:r.predicate.subjectStart])
 	}
@@ -28,7 +28,7 @@ func (r *report) findSpeaker(fullLead passage) *actor {
 	return r.findClaimant()
 }
 
-func identifySpeaker(nounPhrase passage) *actor {
+func identifySpeaker(nounPhrase tokenList) *actor {
 	speaker := findHeadActor(nounPhrase)
 	firstSpeaker := conjunctions.cutBefore(nounPhrase)
 	switch {
@@ -54,8 +54,8 @@ func (r *report) findClaimant() *actor {
 	return nil
 }
 
-// isHearsay reports whether the item gives the action on someone's word and not as a fact.
-func (r *report) isHearsay(fullLead passage) bool {
+// isIndirectReport reports whether the item gives the action on someone's word and not as a fact.
+func (r *report) isIndirectReport(fullLead tokenList) bool {
 	return r.predicate.subjectStart > 0 || claimVerbs.startsAt(r.lead, r.predicate.start) ||
-		sourceMarkers.occursIn(fullLead) || hearsayMarkers.occursIn(r.lead[:r.predicate.end])
+		sourceMarkers.occursIn(fullLead) || unconfirmedMarkers.occursIn(r.lead[:r.predicate.end])
 }

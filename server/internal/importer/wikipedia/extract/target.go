@@ -2,6 +2,7 @@ package extract
 
 import (
 	"cmp"
+	"slices"
 	"strings"
 )
 
@@ -23,6 +24,8 @@ type target struct {
 	noun  string
 	// owner is nil unless the item names it directly before the noun.
 	owner *actor
+	// start is the index of the noun in the lead sentence.
+	start int
 }
 
 const shipNouns = `ship(s)|vessel(s)|tanker(s)|supertanker|warship(s)|frigate|corvette|destroyer(s)|submarine|ferry|tugboat|freighter|minesweeper`
@@ -43,7 +46,8 @@ var targets = newPhraseTable([]phraseRow[targetClass]{
 		refugee|displacement|tent|military|army|training? camp(s); tent encampment; aid distribution? site(s)|center(s)|centre(s)|point
 		data|health|medical|detention|logistics|training|research|control|vaccination center(s)|centre(s); border crossing
 		seaport; sports hall|complex; stadium; industrial|business park|zone|area; training ground; nursing home; orphanage; bakery; store; museum
-		fertilizer|cement|aluminium|manufacturing? plant(s); markets; shop(s); residence(s); critical infrastructure; radar(s); logistics hub(s)`},
+		fertilizer|cement|aluminium|manufacturing? plant(s); markets; shop(s); residence(s); critical infrastructure; radar(s)
+		logistic(s) hub(s); presidential palace; storage tanks; facility; facilities; infrastructure`},
 	{targetSettlement, `village(s); town(s); cities; settlement(s)`},
 	{targetLocal, `
 		aid|military|humanitarian|army|fuel? convoy; police|military|civilian? vehicle(s); car(s); motorcycle; truck(s); bus(es); minibus; van
@@ -67,8 +71,8 @@ var (
 	// platformMarkers precede a ship that fired.
 	platformMarkers = newPhraseSet(`from; by`)
 	ownerSuffixes   = newPhraseSet(`'s; defense|defence|armed|air? force(s); navy|naval|army|military`)
-	// vagueTargets say nothing in a title without their owner.
-	vagueTargets = newPhraseSet(`targets; position(s); post(s); headquarters; cities`)
+	// genericTargets say nothing in a title without their owner.
+	genericTargets = newPhraseSet(`targets; position(s); post(s); headquarters; cities; facility; facilities; infrastructure`)
 )
 
 // findTarget returns the object of the attack, or the subject of a passive predicate.
@@ -76,13 +80,18 @@ func (r *report) findTarget() target {
 	clause := r.getClause()
 	var fallback target
 	for _, found := range targets.findAll(clause) {
-		if startsLongerPhrase(clause, found) || isInBreakdown(clause, found.start) || r.isPredicate(found.start) {
+		if startsLongerPhrase(clause, found) || isInBreakdown(clause, found.start) || r.isPredicate(found.start) || r.isWeapon(found) {
 			continue
 		}
 		if !r.isTargeted(found.start) && (found.value != targetShip || !r.isAttackedShip(found.start)) {
 			continue
 		}
-		described := target{class: found.value, noun: r.formatTargetNoun(clause[found.start:found.end]), owner: findAdjacentOwner(clause, found.start)}
+		described := target{
+			class: found.value,
+			noun:  r.formatTargetNoun(clause[found.start:found.end]),
+			owner: findAdjacentOwner(clause, found.start),
+			start: r.predicate.subjectStart + found.start,
+		}
 		if described.class == targetSettlement {
 			described.owner = nil
 		}
@@ -94,8 +103,8 @@ func (r *report) findTarget() target {
 	return fallback
 }
 
-func (r *report) formatTargetNoun(words passage) string {
-	noun := words.quote(r.item.Text)
+func (r *report) formatTargetNoun(words tokenList) string {
+	noun := words.quoteText(r.item.Text)
 	if shipPrefixes.startsAt(words, 0) {
 		return noun
 	}
@@ -103,13 +112,18 @@ func (r *report) formatTargetNoun(words passage) string {
 }
 
 // startsLongerPhrase is true for "town of Bara", "Port Sudan" and "bus driver".
-func startsLongerPhrase(clause passage, found match[targetClass]) bool {
-	next := clause.at(found.end)
+func startsLongerPhrase(clause tokenList, found match[targetClass]) bool {
+	next := clause.getToken(found.end)
 	return found.value == targetSettlement && next.word == "of" || found.value != targetShip && next.isCapitalized ||
 		compoundHeads.startsAt(clause, found.end)
 }
 
-func isInBreakdown(clause passage, index int) bool {
+// isWeapon is true for the "vessel" of "an uncrewed surface vessel explodes".
+func (r *report) isWeapon(found match[targetClass]) bool {
+	return slices.ContainsFunc(r.listUsedWeapons(), func(used match[weapon]) bool { return used.end == found.end })
+}
+
+func isInBreakdown(clause tokenList, index int) bool {
 	breakdowns := casualtyBreakdowns.findAll(clause[:index])
 	return len(breakdowns) > 0 && !commas.occursIn(clause[breakdowns[len(breakdowns)-1].end:index])
 }
@@ -120,15 +134,15 @@ func (r *report) isAttackedShip(clauseIndex int) bool {
 	if clauseIndex < len(r.getSubject()) {
 		return r.predicate.isPassive
 	}
-	return !platformMarkers.occursIn(before.slice(clauseIndex-maxNameLength, clauseIndex)) && !narrowingMarkers.occursIn(before)
+	return !platformMarkers.occursIn(before.sliceTokens(clauseIndex-maxNameLength, clauseIndex)) && !narrowingMarkers.occursIn(before)
 }
 
-func findAdjacentOwner(clause passage, index int) *actor {
+func findAdjacentOwner(clause tokenList, index int) *actor {
 	if suffix, ok := ownerSuffixes.matchBefore(clause, index); ok && !actors.endsAt(clause, index) {
 		index = suffix.start
 	}
 	owner, ok := actors.matchBefore(clause, index)
-	if !ok || oppositions.endsAt(clause, owner.start) || clause.at(index).isCapitalized && !ownerSuffixes.startsAt(clause, index) {
+	if !ok || oppositions.endsAt(clause, owner.start) || clause.getToken(index).isCapitalized && !ownerSuffixes.startsAt(clause, index) {
 		return nil
 	}
 	return owner.value

@@ -20,7 +20,7 @@ var (
 
 // formatName returns the name as it stands in a sentence: "Kharkiv", "the Red Sea".
 func (l location) formatName() string {
-	if name := tokenize(l.name); namesWithArticle.occursIn(name) && !namesWithoutArticle.occursIn(name) {
+	if name := tokenizeText(l.name); namesWithArticle.occursIn(name) && !namesWithoutArticle.occursIn(name) {
 		return "the " + l.name
 	}
 	return l.name
@@ -31,7 +31,7 @@ func (l location) formatPhrase() string {
 	preposition := "in"
 	if l.scale == scaleFacility {
 		preposition = "at"
-	} else if name := tokenize(l.name); islandNames.occursIn(name) && !namesWithoutArticle.occursIn(name) {
+	} else if name := tokenizeText(l.name); islandNames.occursIn(name) && !namesWithoutArticle.occursIn(name) {
 		preposition = "on"
 	}
 	return cmp.Or(relationPrepositions[l.relation], preposition) + " " + l.formatName()
@@ -43,8 +43,8 @@ func (r *locatedReport) describeSite(level detail) (*location, string) {
 	switch {
 	case level == detailNoLocation, named == r.site && r.isSpeakersCountry():
 		return nil, ""
-	case level == detailHostTown:
-		return cmp.Or(r.hostTown, r.site), ""
+	case level == detailTownOnly:
+		return cmp.Or(r.containingTown, r.site), ""
 	case level > detailFull || r.site == nil:
 		return named, ""
 	case named == r.extent:
@@ -57,8 +57,8 @@ func (r *locatedReport) describeSite(level detail) (*location, string) {
 		return named, " and " + r.otherSites[0].formatName()
 	case len(r.otherSites) > 1:
 		return named, " and other areas"
-	case r.hostTown != nil && !strings.Contains(r.site.name, r.hostTown.name):
-		return named, " in " + r.hostTown.name
+	case r.containingTown != nil && !strings.Contains(r.site.name, r.containingTown.name):
+		return named, " in " + r.containingTown.name
 	default:
 		return named, ""
 	}
@@ -98,7 +98,7 @@ func (r *locatedReport) formatLocationName() string {
 			names = append(names, named.name)
 		}
 	}
-	return capitalize(strings.Join(names, ", "))
+	return capitalizeFirst(strings.Join(names, ", "))
 }
 
 // conflictNames complete a title that has neither location nor target, from the topics that the item is listed under.

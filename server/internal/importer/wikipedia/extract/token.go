@@ -19,8 +19,8 @@ type token struct {
 	isHyphenated bool
 }
 
-// passage is a sequence of tokens in text order, not necessarily contiguous in the text.
-type passage []token
+// tokenList is a sequence of tokens in text order, not necessarily contiguous in the text.
+type tokenList []token
 
 var numberWords = map[string]int{
 	"one": 1, "two": 2, "three": 3, "four": 4, "five": 5, "six": 6, "seven": 7, "eight": 8, "nine": 9, "ten": 10,
@@ -35,8 +35,8 @@ var abbreviations = map[string]bool{
 	"st": true, "mt": true, "dr": true, "gen": true, "col": true, "lt": true, "maj": true, "brig": true, "jr": true,
 }
 
-func tokenize(text string) passage {
-	tokens := make(passage, 0, len(text)/4)
+func tokenizeText(text string) tokenList {
+	tokens := make(tokenList, 0, len(text)/4)
 	for start := 0; start < len(text); {
 		first, size := utf8.DecodeRuneInString(text[start:])
 		end := start + size
@@ -116,30 +116,30 @@ func (t token) parseCount() int {
 	return count
 }
 
-// at returns the token at index, or the zero token when index is out of range.
-func (p passage) at(index int) token {
+// getToken returns the token at index, or the zero token when index is out of range.
+func (p tokenList) getToken(index int) token {
 	if index < 0 || index >= len(p) {
 		return token{}
 	}
 	return p[index]
 }
 
-// slice returns p[start:end] with both bounds clamped to the passage.
-func (p passage) slice(start, end int) passage {
+// sliceTokens returns p[start:end] with both bounds clamped to the tokenList.
+func (p tokenList) sliceTokens(start, end int) tokenList {
 	end = max(0, min(end, len(p)))
 	return p[max(0, min(start, end)):end]
 }
 
-// quote returns the part of text from the first token to the last.
-func (p passage) quote(text string) string {
+// quoteText returns the part of text from the first token to the last.
+func (p tokenList) quoteText(text string) string {
 	if len(p) == 0 {
 		return ""
 	}
 	return text[p[0].start:p[len(p)-1].end]
 }
 
-func (p passage) splitSentences() []passage {
-	var sentences []passage
+func (p tokenList) splitSentences() []tokenList {
+	var sentences []tokenList
 	start := 0
 	for index := range len(p) + 1 {
 		if index == len(p) || p[index].word == "." {

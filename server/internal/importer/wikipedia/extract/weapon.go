@@ -37,6 +37,9 @@ func (r *report) findWeapon() weapon {
 	if r.predicate.value == actionClash && !exchangesOfStrikes.occursIn(clause) {
 		return clashes
 	}
+	if len(used) > 1 && explosions.startsAt(clause, used[0].start) {
+		used = used[1:]
+	}
 	if len(used) > 0 {
 		return r.inferKind(r.nameWeapon(used[0], used))
 	}
@@ -68,7 +71,7 @@ func (r *report) isDamaged(found match[weapon]) bool {
 // nameWeapon fills in the noun of found.
 func (r *report) nameWeapon(found match[weapon], used []match[weapon]) weapon {
 	clause, named := r.getClause(), found.value
-	words := strings.ToLower(clause[found.start:found.end].quote(r.item.Text))
+	words := strings.ToLower(clause[found.start:found.end].quoteText(r.item.Text))
 	switch {
 	case named.noun != "":
 	case named.projectile != "":
@@ -110,6 +113,8 @@ func (r *report) formatProjectileNoun(found match[weapon], used []match[weapon])
 		return name + " attack"
 	case projectileHeads.startsAt(clause, found.end) && !r.isVerb(found.end):
 		return name + " " + clause[found.end].word
+	case interceptionWords.occursIn(clause), launchVerbs.occursIn(clause) && !r.reportsHit():
+		return name + " attack" // "Strike" would state a hit.
 	default:
 		return name + " strike"
 	}

@@ -36,7 +36,7 @@ var weapons = newPhraseTable([]phraseRow[weapon]{
 	{weapon{kind: event.KindNaval, noun: "torpedo attack"}, `torpedo(es/ed)`},
 	{weapon{kind: event.KindNaval, noun: "mine explosion"}, `naval|sea|limpet mine(s)`},
 	{weapon{kind: event.KindAirstrike}, `airstrike(s); air|aerial attack(s)|bombardment(s)|bombing(s); gunfire and airstrikes`},
-	{weapon{kind: event.KindAirstrike, noun: "airstrikes"}, `air|aerial strikes|raids; bombing campaign`},
+	{weapon{kind: event.KindAirstrike, noun: "airstrikes"}, `air|aerial strikes|raids; bombing campaign; bombers … raids`},
 	{weapon{kind: event.KindAirstrike, noun: "glide bomb attack"}, `glide bomb(s/ing)`},
 	{weapon{kind: event.KindAirstrike, noun: "airstrike"}, `
 		air|aerial strike|raid; guided|aerial bomb(s); drop(s/ped) … bomb(s); warplane(s)|jet(s)|aircraft|helicopter(s)|bombers strike(s)|struck|bomb(s/ed)|attack(s/ed)`},
@@ -44,7 +44,7 @@ var weapons = newPhraseTable([]phraseRow[weapon]{
 	{weapon{kind: event.KindGround}, `
 		ground? raid(s); ambush(es); mass? shooting(s); stabbing attack?; gunfire; shootout; massacre(s); ground? incursion(s); counterattack
 		ground? offensive; counteroffensive; ground assault|invasion|operation(s); grenade|arson|knife|machete attack(s); suicide|car bombing(s)`},
-	{clashes, `clash(es/ed); fighting; crossfire; gun? battle(s); firefight; fire fight; skirmish(es); in combat`},
+	{clashes, `clash(es/ed); fighting; crossfire; gun? battle(s); firefight; fire fight; skirmish(es); killed|wounded in combat`},
 	{weapon{kind: event.KindGround, noun: "shooting"}, `open(s/ed/ing) fire; shot|shoot(s) dead|and|by|at; sniper fire; fatally shot`},
 	{weapon{kind: event.KindGround, noun: "raid"}, `raided; storm(s/ed) the|a|an`},
 	{weapon{kind: event.KindGround, noun: "ambush"}, `ambushed`},

@@ -34,6 +34,9 @@ type Citation struct {
 	Outlet string
 }
 
+// maxItemBytes bounds the work per list item. Longer markup is not a one-sentence summary and is dropped.
+const maxItemBytes = 8000
+
 type listItem struct {
 	depth  int
 	markup string
@@ -111,6 +114,9 @@ func buildItems(listItems []listItem) []Item {
 		// Depths are compared, not used as indexes, because editors skip list levels.
 		for len(topics) > 0 && topicDepths[len(topics)-1] >= current.depth {
 			topics, topicDepths = topics[:len(topics)-1], topicDepths[:len(topics)-1]
+		}
+		if len(current.markup) > maxItemBytes {
+			continue
 		}
 		item := renderItem(current.markup)
 		if item.Text == "" {

@@ -50,19 +50,11 @@ func renderItem(markup string) Item {
 
 // writeToken writes the link, citation or text at the start of markup and returns its length in bytes.
 func (w *itemWriter) writeToken(markup string) int {
-	if match := citationPattern.FindStringSubmatch(markup); match != nil {
-		w.addCitation(match[1], match[2])
-		return len(match[0])
+	if markup[0] == '[' || markup[0] == ']' {
+		return w.writeBracketed(markup)
 	}
-	if match := articleLinkPattern.FindStringSubmatch(markup); match != nil {
-		w.writeLink(match[1], cmp.Or(match[2], match[1])+match[3])
-		return len(match[0])
-	}
-
 	text := markup
-	if end := strings.IndexAny(markup, "[]"); end == 0 {
-		return 1 // An unbalanced bracket is dropped.
-	} else if end > 0 {
+	if end := strings.IndexAny(markup, "[]"); end > 0 {
 		text = markup[:end]
 	}
 	// Punctuation between and after citations is not part of the sentence.
@@ -72,6 +64,19 @@ func (w *itemWriter) writeToken(markup string) int {
 		w.hasPendingSpace = true
 	}
 	return len(text)
+}
+
+// writeBracketed is writeToken for markup that starts with a bracket.
+func (w *itemWriter) writeBracketed(markup string) int {
+	if match := citationPattern.FindStringSubmatch(markup); match != nil {
+		w.addCitation(match[1], match[2])
+		return len(match[0])
+	}
+	if match := articleLinkPattern.FindStringSubmatch(markup); match != nil {
+		w.writeLink(match[1], cmp.Or(match[2], match[1])+match[3])
+		return len(match[0])
+	}
+	return 1 // An unbalanced bracket is dropped.
 }
 
 // writeText decodes entities, drops invisible characters and collapses white space.

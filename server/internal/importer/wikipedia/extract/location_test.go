@@ -1,0 +1,93 @@
+package extract_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"groundtrack/server/internal/importer/wikipedia/extract"
+)
+
+func TestImpactIsAtStruckLocation(t *testing.T) {
+	for _, test := range []struct{ name, markup, expected string }{
+		{"most specific link", "Shelling hits [[Prohres]], [[Donetsk Oblast]], [[Ukraine]].", "Prohres"},
+		{"known name without a link", "Israeli jets bomb Beirut.", "Beirut"},
+		{"region without a link", "Ukrainian drones hit a depot in Tula Oblast.", "Tula Oblast"},
+		{"not the speaker", "The [[Ministry of Defence (Russia)|Defence Ministry]] says Ukrainian drones hit [[Ryazan]].", "Ryazan"},
+		{"not the speaker's town", "Officials in [[Kyiv]] say shelling hit [[Sumy Oblast]], Ukraine.", "Sumy Oblast"},
+		{"not the flag", "A Houthi missile hits a [[Djibouti]]-flagged tanker in the [[Red Sea]].", "Red Sea"},
+		{"not the origin", "Drones launched from [[Kharkiv]], Ukraine, hit [[Tula Oblast]].", "Tula Oblast"},
+		{"not the destination", "A Houthi missile hits a tanker in the [[Red Sea]] bound for [[Aden]].", "Red Sea"},
+		{"not a battle", "Shelling in the [[Battle of Khartoum]] kills four in [[North Darfur]].", "North Darfur"},
+		{"not an earlier attack", "Israel strikes [[Lebanon]] in response to an attack on [[Haifa]].", "Lebanon"},
+		{"not a victim's history", "An Israeli strike in Gaza kills a militant who planned an attack in [[Haifa]].", "Gaza Strip"},
+		{"not a second clause", "Israel bombs [[Lebanon]] while Hezbollah fires rockets at [[Haifa]].", "Lebanon"},
+		{"not the end of a route", "An Israeli drone hits a car on the [[Beirut]]–[[Damascus]] highway in [[Lebanon]].", "Lebanon"},
+		{"not a regional qualifier", "Russian forces capture the [[Donetsk]] village of [[Prohres]], Ukraine.", "Prohres"},
+		{"not a homonym in another region", "Shelling hits [[Kassala]], [[North Darfur]].", "North Darfur"},
+		{"not a homonym outside the front", "M23 rebels attack [[Kampala]], [[North Kivu]].", "North Kivu"},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assertPositionAt(t, test.expected, requireEvent(t, test.markup).Impact)
+		})
+	}
+}
+
+func TestImpactIsEstimatedUnlessInTownOrFacility(t *testing.T) {
+	for _, test := range []struct {
+		name, markup string
+		expected     bool
+	}{
+		{"town", "Israeli jets bomb [[Sidon]].", false},
+		{"facility", "Israeli jets bomb [[Nasser Hospital]].", false},
+		{"near a town", "Israeli jets bomb a depot near [[Sidon]].", true},
+		{"region", "Shelling hits [[Sumy Oblast]], Ukraine.", true},
+		{"region named after a town", "Shelling hits the [[Sumy]] region of Ukraine.", true},
+		{"sea", "A Houthi missile hits a tanker in the [[Red Sea]].", true},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			actual := requireEvent(t, test.markup).Impact
+
+			require.NotNil(t, actual)
+			assert.Equal(t, test.expected, actual.Estimated)
+		})
+	}
+}
+
+func TestLargeCountryGivesNameWithoutPosition(t *testing.T) {
+	actual := requireEvent(t, "Russian drones hit a depot in [[Ukraine]].")
+
+	assert.Nil(t, actual.Impact)
+	assert.Equal(t, "Ukraine", actual.LocationName)
+}
+
+func TestImpactDescriptionNamesVillageWithoutCoordinates(t *testing.T) {
+	actual := requireEvent(t, "Gunmen attack the village of Kalema in [[North Kivu]].").Impact
+
+	require.NotNil(t, actual)
+	assert.Equal(t, "Kalema; drawn at a general position for North Kivu", actual.Description)
+}
+
+func TestInterceptedProjectileHasNoImpact(t *testing.T) {
+	actual := requireEvent(t, "A Houthi drone is shot down over the [[Red Sea]].")
+
+	assertPositionAt(t, "Red Sea", actual.Interception)
+	assert.Nil(t, actual.Impact)
+}
+
+func TestInterceptionDefaultsToSmallDefendingCountry(t *testing.T) {
+	actual := requireEvent(t, "Kuwait intercepts four drones.", "Iran war")
+
+	assertPositionAt(t, "Kuwait", actual.Interception)
+}
+
+func TestListLocationTitlesOmitsCountriesAndActors(t *testing.T) {
+	item := parseItem(t, "[[Russian Armed Forces|Russia]] shells [[Prohres]], [[Donetsk Oblast]], [[Ukraine]].")
+
+	assert.Equal(t, []string{"Prohres", "Donetsk Oblast"}, extract.ListLocationTitles(item))
+}
+
+func TestListLocationTitlesIsEmptyForSkippedItem(t *testing.T) {
+	assert.Empty(t, extract.ListLocationTitles(parseItem(t, "Israel threatens to strike [[Sidon]].")))
+}

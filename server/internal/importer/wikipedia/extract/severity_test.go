@@ -1,0 +1,48 @@
+package extract_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestSeverityFollowsScale(t *testing.T) {
+	for _, test := range []struct {
+		name, markup string
+		expected     int
+	}{
+		{"nationwide", "Russia launches missile strikes across Ukraine.", 5},
+		{"50 missiles", "Russia attacks [[Kyiv]], Ukraine, with 50 missiles.", 5},
+		{"49 missiles", "Russia attacks [[Kyiv]], Ukraine, with 49 missiles.", 3},
+		{"model number", "Russia attacks [[Kyiv]], Ukraine, with S-300 missiles.", 3},
+		{"mass attack on a country", "Russia launches 300 drones at Ukraine.", 5},
+		{"two towns", "Israeli jets bomb [[Sidon]] and [[Beirut]].", 4},
+		{"second town without coordinates", "Israeli jets bomb [[Sidon]] and Kfar Mazra.", 4},
+		{"several facilities", "Ukrainian drones hit three refineries in [[Tula Oblast]].", 4},
+		{"town captured", "The Arakan Army captures the town of [[Lashio]].", 4},
+		{"ship sunk", "The Houthis sink a tanker in the [[Red Sea]].", 4},
+		{"crewed aircraft downed", "A Ukrainian helicopter is shot down near [[Sumy]].", 4},
+		{"village captured", "Russian forces capture the village of [[Prohres]], Ukraine.", 3},
+		{"town", "Israeli jets bomb [[Sidon]].", 3},
+		{"facility", "A Ukrainian drone hits a refinery in [[Tula Oblast]].", 3},
+		{"ship damaged", "A Houthi missile hits a tanker in the [[Red Sea]]. It is at risk of sinking.", 3},
+		{"vehicle", "An Israeli drone hits a car in [[Sidon]].", 2},
+		{"clash", "Clashes erupt in [[El Fasher]], Sudan.", 2},
+		{"shooting", "Gunmen open fire in [[Haifa]], Israel.", 2},
+		{"region", "Shelling hits [[Sumy Oblast]], Ukraine.", 2},
+		{"intercepted", "A Houthi drone is shot down over [[Eilat]].", 1},
+		{"missed", "A Houthi missile targets a tanker in the [[Red Sea]] but misses.", 1},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, test.expected, requireEvent(t, test.markup).Severity)
+		})
+	}
+}
+
+func TestSeverityIgnoresCasualtyCount(t *testing.T) {
+	expected := requireEvent(t, "An Israeli airstrike on [[Sidon]] injures one person.").Severity
+
+	actual := requireEvent(t, "An Israeli airstrike on [[Sidon]] kills 400 people.").Severity
+
+	assert.Equal(t, expected, actual)
+}

@@ -1,0 +1,69 @@
+package extract
+
+import "strings"
+
+// nounsTakingOn can be followed by "on" and what was attacked.
+var nounsTakingOn = newPhraseSet(`strike(s); airstrike(s); attack(s); raid(s); assault(s); offensive; counteroffensive; barrage; ambush(es); fire`)
+
+var nounsTakingOf = newPhraseSet(`shelling; bombardment(s); bombing(s)`)
+
+var countableNouns = newPhraseSet(`strike|airstrike|attack|raid`)
+
+func (r *locatedReport) formatStrike(level detail) string {
+	noun := r.weapon.noun
+	if words := tokenizeText(noun); countableNouns.endsAt(words, len(words)) && r.hasSeveralSites() {
+		noun += "s"
+	}
+	object, where := r.formatStrikeObject(selectPreposition(noun), level)
+	namesBothSides := r.speaker != nil && r.attacker != nil && !r.isOwnClaim()
+	if object == "" && where == "" && !namesBothSides {
+		where = r.formatConflict()
+	}
+	if r.isOwnClaim() {
+		return joinWords(r.attacker.formatClause("claim"), noun, object, where)
+	}
+	return r.attributeAction(joinWords(r.attacker.getAdjective(), noun), object, where)
+}
+
+func selectPreposition(noun string) string {
+	switch words := tokenizeText(noun); {
+	case nounsTakingOn.endsAt(words, len(words)):
+		return "on"
+	case len(words) == 1 && nounsTakingOf.occursIn(words):
+		return "of"
+	default:
+		return "at"
+	}
+}
+
+// formatStrikeObject returns what was attacked, with preposition, and where. Either can be "".
+func (r *locatedReport) formatStrikeObject(preposition string, level detail) (object, where string) {
+	attacked := r.formatTarget(level)
+	if name, ok := r.formatDirectObject(level); ok && preposition != "at" && attacked == "" {
+		return joinWords(preposition, name), ""
+	}
+	if attacked != "" {
+		object = joinWords(preposition, attacked)
+	}
+	return object, r.formatWhere(level)
+}
+
+// formatTarget returns the target with its owner, or "" when it adds nothing to the location.
+func (r *locatedReport) formatTarget(level detail) string {
+	named, _ := r.describeSite(level)
+	isNamed := named != nil && (strings.Contains(strings.ToLower(named.name), r.target.noun) ||
+		named.scale == scaleFacility && r.target.class == targetFacility && named.relation != relationNear)
+	// In "strikes Kyiv and hits a depot", the depot need not be in Kyiv.
+	isSecondObject := named != nil && named.relation == relationOn && named.scale == scaleTown && r.target.start > named.end &&
+		conjunctions.occursIn(r.lead[named.end:r.target.start]) && targetIntroducers.occursIn(r.lead[named.end:r.target.start])
+	switch {
+	case level >= detailNoTarget || isNamed || isSecondObject || r.extent != nil:
+		return ""
+	case r.target.owner != nil && r.target.owner != r.attacker:
+		return joinWords(r.target.owner.adjective, r.target.noun)
+	case genericTargets.startsAt(tokenizeText(r.target.noun), 0):
+		return ""
+	default:
+		return r.target.noun
+	}
+}

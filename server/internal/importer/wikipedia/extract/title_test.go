@@ -1,0 +1,97 @@
+package extract_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestTitleDescribesStrike(t *testing.T) {
+	for _, test := range []struct{ name, markup, expected string }{
+		{"town as object", "Russian missiles strike [[Kharkiv]], Ukraine, killing nine.", "Russian missile attack on Kharkiv"},
+		{"target and town", "Six people are killed in an Israeli airstrike on a school in [[Gaza City]].", "Israeli airstrike on school in Gaza City"},
+		{"owner of target", "Israeli jets bomb a Hezbollah weapons depot near [[Sidon]].", "Israeli airstrike on Hezbollah weapons depot near Sidon"},
+		{"facility and town", "Israeli troops raid [[Nasser Hospital]] in [[Khan Yunis]].", "Israeli raid on Nasser Hospital in Khan Yunis"},
+		{"two towns", "Israeli artillery shells [[Sidon]] and [[Tyre, Lebanon|Tyre]].", "Israeli shelling of Sidon and Tyre"},
+		{"area and one site", "Israeli strikes across Gaza kill 20 people, including five in [[Gaza City]].", "Israeli strikes across the Gaza Strip, including Gaza City"},
+		{"village without coordinates", "Gunmen attack the village of Kalema in [[North Kivu]].", "Attack on Kalema, North Kivu"},
+		{"two weapons", "Russia attacks [[Odesa]], Ukraine, with drones and missiles.", "Russian drone and missile attack on Odesa"},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, test.expected, requireEvent(t, test.markup).Title)
+		})
+	}
+}
+
+func TestTitleStatesOutcome(t *testing.T) {
+	for _, test := range []struct{ name, markup, expected string }{
+		{"launch without a reported hit", "The Houthis fire a missile at [[Eilat]].", "Houthi missile launched at Eilat"},
+		{"interception", "Israel intercepts four Houthi drones over [[Eilat]].", "Israel intercepts Houthi drones over Eilat"},
+		{"interception in a later sentence", "The Houthis fire a missile at [[Eilat]]. It is intercepted.", "Houthi missile aimed at Eilat intercepted"},
+		{"hit despite later interceptions", "Ukrainian drones strike [[Ryazan]]. Nine drones are shot down.", "Ukrainian drone attack on Ryazan"},
+		{"debris", "Debris from an intercepted Houthi missile injures two in [[Eilat]].", "Houthi missile debris falls in Eilat"},
+		{"aircraft", "A Ukrainian Su-27 is shot down near [[Sumy]].", "Ukrainian Su-27 shot down near Sumy"},
+		{"sinking", "A tanker sinks in the [[Red Sea]] after a Houthi missile attack.", "Tanker sunk in the Red Sea after Houthi missile attack"},
+		{"capture", "The Rapid Support Forces seize [[El Fasher]].", "RSF captures El Fasher"},
+		{"capture of a part", "The Rapid Support Forces seize two districts of [[El Fasher]].", "RSF captures territory in El Fasher"},
+		{"capture inside a region", "M23 rebels capture Kalema, [[North Kivu]].", "M23 captures Kalema, North Kivu"},
+		{"advance", "Israeli tanks enter [[Khan Yunis]].", "Israeli forces enter Khan Yunis"},
+		{"clash", "Fighting erupts between the Sudanese army and the RSF in [[Kassala]].", "Clashes between Sudanese army and RSF in Kassala"},
+		{"repelled attack", "Sudanese troops repel the RSF and SPLM-N at [[Kassala]].", "Clashes in Kassala"},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, test.expected, requireEvent(t, test.markup).Title)
+		})
+	}
+}
+
+func TestTitleKeepsAttribution(t *testing.T) {
+	for _, test := range []struct{ name, markup, expected string }{
+		{"own claim", "The Houthis say they attacked a tanker in the [[Gulf of Aden]].", "Houthis claim attack on tanker in the Gulf of Aden"},
+		{"claim as a noun", "The Houthis claim an attack on [[Eilat]].", "Houthis claim attack on Eilat"},
+		{"claim in a later sentence", "A drone hits [[Eilat]], Israel. The Houthis claim responsibility.", "Houthis claim drone strike on Eilat"},
+		{"claimed capture", "Russia says its forces have captured [[Prohres]], Ukraine.", "Russia claims capture of Prohres"},
+		{"claimed advance", "Russia says its troops have entered [[Prohres]], Ukraine.", "Russia claims advance in Prohres"},
+		{"claimed sinking", "Ukraine claims to have sunk a Russian corvette in the [[Black Sea]].", "Ukraine claims sinking of Russian corvette in the Black Sea"},
+		{"claimed shootdown", "Ukraine says it shot down a Russian Su-34 near [[Sumy]].", "Ukraine says Russian Su-34 shot down near Sumy"},
+		{"claimed interception", "Israel says it intercepted a Houthi drone over [[Eilat]].", "Israel reports intercepting Houthi drone over Eilat"},
+		{"other side", "Ukraine says Russian shelling hit [[Kharkiv]].", "Ukraine reports Russian shelling of Kharkiv"},
+		{"according to", "Russian shelling hits [[Kharkiv]], Ukraine, according to Ukrainian officials.", "Ukraine reports Russian shelling of Kharkiv"},
+		{"media", "Lebanese media report that Israeli jets bombed [[Sidon]].", "Lebanese media report Israeli airstrike on Sidon"},
+		{"company", "An Israeli shipping company says a drone hit a tanker off [[Haifa]].", "Reported drone strike on tanker off Haifa"},
+		{"unknown speaker", "Doctors say that shelling killed five in [[El Fasher]], Sudan.", "Shelling reported in El Fasher"},
+		{"unconfirmed", "The Rapid Support Forces reportedly capture [[El Fasher]].", "RSF reportedly captures El Fasher"},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, test.expected, requireEvent(t, test.markup).Title)
+		})
+	}
+}
+
+func TestTitleNamesAttackerOnlyWhenStated(t *testing.T) {
+	for _, test := range []struct{ name, markup, expected string }{
+		{"suspected", "A suspected Israeli airstrike hits [[Damascus]].", "Airstrike on Damascus"},
+		{"denied", "A Hezbollah rocket hits [[Haifa]]. Hezbollah denies any involvement.", "Rocket strike on Haifa"},
+		{"victim", "Two Israeli soldiers are killed in a drone strike in [[Haifa]].", "Drone strike in Haifa"},
+		{"origin", "A rocket from Lebanon strikes [[Haifa]], Israel.", "Rocket strike on Haifa"},
+		{"private person", "A man is injured in a stabbing by a Jordanian citizen in [[Eilat]], Israel.", "Stabbing in Eilat"},
+		{"sponsor", "Iran-backed militias launch a drone attack on [[Haifa]].", "Drone attack on Haifa"},
+		{"manufacturer", "Russia shoots down American missiles fired by Ukraine over [[Ryazan]].", "Russia downs Ukrainian missiles over Ryazan"},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, test.expected, requireEvent(t, test.markup).Title)
+		})
+	}
+}
+
+func TestTitleDropsTargetToFitLengthLimit(t *testing.T) {
+	actual := requireEvent(t, "Ukraine says a Russian ballistic missile hit a residential building in [[Kharkiv]].")
+
+	assert.Equal(t, "Ukraine reports Russian ballistic missile strike in Kharkiv", actual.Title)
+}
+
+func TestTitleNamesConflictWithoutLocationOrSpecificTarget(t *testing.T) {
+	actual := requireEvent(t, "Israeli jets bomb a facility.", "Gaza war")
+
+	assert.Equal(t, "Israeli airstrike in the Gaza war", actual.Title)
+}
