@@ -1,6 +1,7 @@
 import type { ReportedEvent } from '../api';
 import { hasCoordinates } from '../eventGeometry';
 import type { EventScene } from '../eventScene';
+import { isPlaying } from '../playback';
 import type { ReplayEntry, ReplayTimeline } from '../replayTimeline';
 
 /** What a 2D map shows between two steps of a replay. */
