@@ -4,7 +4,7 @@ import { topology } from 'topojson-server';
 import type { GeometryObject, Objects, Topology } from 'topojson-specification';
 
 import type { BorderProperties } from '@/constants/basemap';
-import type { BoundingBox } from '@/models/eventGeometry';
+import type { BoundingBox, Coordinates } from '@/models/eventGeometry';
 import { isInsideBounds } from '@/models/map/mercator';
 
 export type LineGeometry = LineString | MultiLineString;
@@ -52,11 +52,15 @@ export function buildBorders(lines: BoundaryLine[]): Feature<MultiLineString, Bo
   }));
 }
 
-function getBoundaryClass({ geometry, properties }: BoundaryLine): string {
+export function listPositions(geometry: LineGeometry): Coordinates[] {
   const positions =
     geometry.type === 'LineString' ? geometry.coordinates : geometry.coordinates.flat();
-  const isUkrainian = positions.every(([lon = 0, lat = 0]) =>
-    isInsideBounds({ lat, lon }, UKRAINE_BOUNDS),
+  return positions.map(([lon = 0, lat = 0]) => ({ lat, lon }));
+}
+
+function getBoundaryClass({ geometry, properties }: BoundaryLine): string {
+  const isUkrainian = listPositions(geometry).every((position) =>
+    isInsideBounds(position, UKRAINE_BOUNDS),
   );
   if (isUkrainian && properties.FCLASS_UA) return properties.FCLASS_UA;
   // An international boundary that ISO does not recognise, such as Kosovo's, is in dispute.

@@ -79,10 +79,15 @@ function loadNearestTile(id: TileId): DecodedTile {
   const base64Tile = base64Tiles[key];
   if (base64Tile === undefined) return loadNearestTile(getParentTile(id));
 
-  const bytes = Uint8Array.from(atob(base64Tile), (character) => character.charCodeAt(0));
+  const bytes = decodeBase64(base64Tile);
   const tile = { id, vectorTile: new VectorTile(new PbfReader(bytes)), outlines: {} };
   decodedTiles.set(key, tile);
   return tile;
+}
+
+function decodeBase64(text: string): Uint8Array {
+  const binaryText = atob(text);
+  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
 }
 
 function listFeatures({ vectorTile }: DecodedTile, layerName: string): VectorTileFeature[] {

@@ -7,7 +7,8 @@ import { fitViewport, type Size, type Viewport } from './viewport';
 
 const ALL_FRONTS_BOUNDS: BoundingBox = [-12.5, -6, 101.5, 56.5];
 /** Leaves room for a marker, its area ring and a caption above or below it. */
-const FRAME_PADDING = 46;
+const FRAME_PADDING = 52;
+const MAX_PADDING_RATIO = 0.18;
 
 const TOWN_MAX_ZOOM = 5.8;
 const REGION_MAX_ZOOM = 4.5;
@@ -18,7 +19,9 @@ export function frameScene(focus: SceneFocus, size: Size, insets: ViewInsets): V
   const bounds = getEventBounds(focusedEvent ? [focusedEvent] : events) ?? ALL_FRONTS_BOUNDS;
   // A close view of an estimate would suggest a precision that the report lacks.
   const maxZoom = focusedEvent && hasExactStage(focusedEvent) ? TOWN_MAX_ZOOM : REGION_MAX_ZOOM;
-  return fitViewport(projectBounds(bounds), size, { padding: FRAME_PADDING, insets, maxZoom });
+  const uncoveredHeight = size.height - insets.top - insets.bottom;
+  const padding = Math.min(FRAME_PADDING, uncoveredHeight * MAX_PADDING_RATIO);
+  return fitViewport(projectBounds(bounds), size, { padding, insets, maxZoom });
 }
 
 function hasExactStage(event: ReportedEvent): boolean {

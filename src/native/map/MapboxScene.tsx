@@ -70,7 +70,7 @@ export function MapboxScene({ scene, size, styleJson }: MapboxSceneProps): React
 /** Starts at the given camera, and flies to it whenever it changes. */
 function FramingCamera({ x, y, zoom }: Viewport): ReactNode {
   const isMotionReduced = useReducedMotion();
-  // Camera moves whenever this array's identity changes, which would undo the user's pan.
+  // A new array makes Camera build a new stop, which could undo the user's pan.
   const centerCoordinate = useMemo(() => convertToPosition({ x, y }), [x, y]);
   const [defaultSettings] = useState({ centerCoordinate, zoomLevel: zoom });
   return (

@@ -40,7 +40,7 @@ interface MapboxStyle {
  */
 const HILLSHADE_PAINT = {
   'raster-opacity': 0.3,
-  'raster-contrast': 0.6,
+  'raster-contrast': 0.5,
   'raster-brightness-max': 0.37,
 };
 const SEA_BELOW_HILLSHADE = '#010A12';
@@ -53,7 +53,7 @@ export function buildMapboxStyle(apiBaseUrl: string): MapboxStyle {
   const background: StyleLayer = {
     id: 'background',
     type: 'background',
-    paint: { 'background-color': mapColors.ocean },
+    paint: { 'background-color': SEA_BELOW_HILLSHADE },
   };
   return {
     version: 8,
@@ -66,11 +66,6 @@ function getHillshadeSourceId(area: BasemapArea): string {
   return `${area.id}-hillshade`;
 }
 
-/** The hillshade needs the ocean layer, which the tiles of the whole world lack. */
-function hasHillshade(area: BasemapArea): boolean {
-  return area.minZoom >= BASEMAP_LAYERS.ocean.minZoom;
-}
-
 function buildAreaSources(area: BasemapArea, apiBaseUrl: string): MapboxStyle['sources'] {
   const vectorSource = {
     type: 'vector',
@@ -79,7 +74,6 @@ function buildAreaSources(area: BasemapArea, apiBaseUrl: string): MapboxStyle['s
     minzoom: area.minZoom,
     maxzoom: area.maxZoom,
   };
-  if (!hasHillshade(area)) return { [area.id]: vectorSource };
   const hillshadeZoom = Math.min(area.maxZoom, HILLSHADE_MAX_ZOOM);
   const hillshadeSource = {
     type: 'raster',
@@ -102,7 +96,7 @@ function buildAreaLayers(area: BasemapArea): StyleLayer[] {
   const layers = [
     buildFillLayer('ocean', SEA_BELOW_HILLSHADE),
     buildFillLayer('land', mapColors.land),
-    ...(hasHillshade(area) ? [hillshadeLayer] : []),
+    hillshadeLayer,
     buildFillLayer('urban', URBAN_FILL.color, URBAN_FILL.opacity),
     ...LINES_BELOW_WATER.map(buildLineLayer),
     buildFillLayer('lakes', mapColors.ocean),

@@ -27,6 +27,8 @@ export interface MapViewports {
 }
 
 export interface CameraController extends MapViewports, DrawnViewport {
+  /** A worklet. Unlike liveViewport, it includes a jump made earlier in the same frame. */
+  getLiveViewport: () => Viewport;
   /** A worklet that stops any animation and moves liveViewport without drawing. */
   jumpToCamera: (camera: MapCamera) => void;
   /** Draws the map for camera and animates to it. With reduced motion, withTiming cuts to it. */
@@ -57,22 +59,22 @@ export function useMapCamera(framedViewport: Viewport): CameraController {
   const { viewport, previousViewport, drawCamera } = useDrawnViewport(framedViewport);
   const keyframes = useSharedValue<MapCamera[]>([framedViewport, framedViewport]);
   const progress = useSharedValue(1);
-  const liveViewport = useDerivedValue(() => ({
-    ...sampleKeyframes(keyframes.get(), progress.get()),
-    width,
-    height,
-  }));
+  const getLiveViewport = useCallback((): Viewport => {
+    'worklet';
+    return { ...sampleKeyframes(keyframes.get(), progress.get()), width, height };
+  }, [keyframes, progress, width, height]);
+  const liveViewport = useDerivedValue(getLiveViewport);
 
   const startFlight = useCallback(
     (camera: MapCamera, transition: CameraTransition) => {
-      const flightKeyframes = planCameraFlight(liveViewport.get(), camera, width);
+      const flightKeyframes = planCameraFlight(getLiveViewport(), camera, width);
       scheduleOnUI(() => {
         keyframes.set(flightKeyframes);
         progress.set(0);
         progress.set(withTiming(1, TRANSITION_TIMINGS[transition]));
       });
     },
-    [keyframes, liveViewport, progress, width],
+    [keyframes, getLiveViewport, progress, width],
   );
   useEffect(() => startFlight({ x, y, zoom }, 'flight'), [startFlight, x, y, zoom]);
 
@@ -87,5 +89,13 @@ export function useMapCamera(framedViewport: Viewport): CameraController {
     progress.set(1);
   }
 
-  return { viewport, previousViewport, liveViewport, drawCamera, jumpToCamera, animateToCamera };
+  return {
+    viewport,
+    previousViewport,
+    liveViewport,
+    getLiveViewport,
+    drawCamera,
+    jumpToCamera,
+    animateToCamera,
+  };
 }

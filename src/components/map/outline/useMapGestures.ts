@@ -19,7 +19,7 @@ const DOUBLE_TAP_SCALE = 2;
 
 /** Returns the pan, pinch and double-tap gestures, which move the camera on the UI thread. */
 export function useMapGestures(controller: CameraController): ComposedGesture {
-  const { liveViewport, drawCamera, jumpToCamera, animateToCamera } = controller;
+  const { getLiveViewport, drawCamera, jumpToCamera, animateToCamera } = controller;
   const isPinching = useSharedValue(false);
   const undrawnDistance = useSharedValue(0);
 
@@ -28,7 +28,7 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      const camera = panCamera(liveViewport.get(), { x: changeX, y: changeY });
+      const camera = panCamera(getLiveViewport(), { x: changeX, y: changeY });
       jumpToCamera(camera);
       undrawnDistance.set(undrawnDistance.get() + Math.hypot(changeX, changeY));
       if (isPinching.get() || undrawnDistance.get() < OVERSCAN) return;
@@ -38,7 +38,7 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
       const travel = { x: velocityX * INERTIA_SECONDS, y: velocityY * INERTIA_SECONDS };
-      scheduleOnRN(animateToCamera, panCamera(liveViewport.get(), travel), 'inertia');
+      scheduleOnRN(animateToCamera, panCamera(getLiveViewport(), travel), 'inertia');
     },
   });
 
@@ -47,13 +47,13 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
     onUpdate: ({ focalX, focalY, scaleChange }) => {
       'worklet';
       isPinching.set(true);
-      jumpToCamera(zoomCamera(liveViewport.get(), { x: focalX, y: focalY }, scaleChange));
+      jumpToCamera(zoomCamera(getLiveViewport(), { x: focalX, y: focalY }, scaleChange));
     },
     onDeactivate: () => {
       'worklet';
       isPinching.set(false);
       // This also stops the inertia of a pan that ended at the same time.
-      scheduleOnRN(animateToCamera, liveViewport.get(), 'zoom');
+      scheduleOnRN(animateToCamera, getLiveViewport(), 'zoom');
     },
   });
 
@@ -63,7 +63,7 @@ export function useMapGestures(controller: CameraController): ComposedGesture {
     maxDistance: 20,
     onActivate: ({ x, y }) => {
       'worklet';
-      const camera = zoomCamera(liveViewport.get(), { x, y }, DOUBLE_TAP_SCALE);
+      const camera = zoomCamera(getLiveViewport(), { x, y }, DOUBLE_TAP_SCALE);
       scheduleOnRN(animateToCamera, camera, 'zoom');
     },
   });
