@@ -10,7 +10,8 @@ var (
 	privatePersons = newPhraseSet(`national(s) in|,|who|at|near|is; citizen(s)|civilian(s)|man|woman|driver|activist(s)|extremist(s)|crowds; far right`)
 	oppositions    = newPhraseSet(`anti|pro|former`)
 	// prepositions end the head of a subject, so that "A strike on Israeli troops" has no actor.
-	prepositions = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying|using; backed|supported by`)
+	prepositions       = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying|using; backed|supported by`)
+	impersonalSubjects = newPhraseSet(`it was`)
 	// ownForces refer back to the speaker.
 	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; air defense(s)|defence(s); the country 's`)
 
@@ -56,7 +57,7 @@ func listActors(tokens tokenList) []match[*actor] {
 // findHeadActor returns the actor that a noun phrase refers to, or nil when there is none or it is in doubt.
 func findHeadActor(nounPhrase tokenList) *actor {
 	head := prepositions.cutBefore(nounPhrase)
-	if named := listActors(head); len(named) > 0 && !doubtMarkers.occursIn(head) {
+	if named := listActors(nounPhrase); len(named) > 0 && named[0].start < len(head) && !doubtMarkers.occursIn(head) {
 		return named[0].value
 	}
 	return nil
@@ -71,7 +72,8 @@ func (r *report) findAgent() *actor {
 	if agent := findHeadActor(subject); agent != nil {
 		return agent
 	}
-	if ownForces.occursIn(prepositions.cutBefore(subject)) || ownForces.startsAt(subject, 0) {
+	isOwn := ownForces.occursIn(prepositions.cutBefore(subject)) || ownForces.startsAt(subject, 0)
+	if isOwn && !impersonalSubjects.startsAt(subject, 0) {
 		return r.speaker
 	}
 	return nil
@@ -96,7 +98,7 @@ func (r *report) findAttacker() *actor {
 		if r.isDefender(named) || !isNamedAsAttacker(clause, named) {
 			continue
 		}
-		if doubtMarkers.occursIn(clause.sliceTokens(named.start-5, named.start)) {
+		if doubtMarkers.occursIn(clause.sliceTokens(named.start-maxGapLength, named.start)) {
 			return nil
 		}
 		return named.value

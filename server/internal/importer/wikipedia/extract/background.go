@@ -48,7 +48,7 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 })
 
 var (
-	outcomeMarkers = newPhraseSet(`, reportedly? killing|injuring|wounding; , with explosions reported|heard`)
+	outcomeMarkers = newPhraseSet(`, reportedly? killing|injuring|wounding; , with explosions reported|heard; , with about|around|over|nearly? # missiles|drones`)
 	asideEndings   = newPhraseSet(`
 		, in|during|when|by|on|near|at|is|are|was|were|has|have|kill(s/ing)|injuring|wounding|say(s); , including #; in separate strikes|airstrikes
 		in|during a|an israeli|separate|targeted|overnight|early? drone|air|morning? strike|airstrike|raid; is|are killed|injured`)
@@ -76,7 +76,7 @@ func removeBackground(sentence tokenList) tokenList {
 		case marker.value == scopeAside:
 			index += len(asideEndings.cutBefore(sentence[index:]))
 		default:
-			index += len(outcomeMarkers.cutBefore(sentence[index:]))
+			index = marker.end + len(outcomeMarkers.cutBefore(sentence[marker.end:]))
 		}
 	}
 	return kept
@@ -107,19 +107,23 @@ var deliberateOutcomes = newPhraseSet(`kill(s); destroy(s/ed)`)
 // explosions are an effect, so the action that caused them can still follow.
 var explosions = newPhraseSet(`explosion(s); blast(s)`)
 
-// topicShifts mark a later sentence that turns to another action.
+// topicShifts start a later sentence that turns to another action.
 var topicShifts = newPhraseSet(`
-	separately; meanwhile; elsewhere; additionally; earlier; previously; in response|retaliation; respond(s/ed); retaliate(s/d)
+	separately; meanwhile; elsewhere; additionally; earlier; previously; respond(s/ed); retaliate(s/d)
 	comes|came|follows … after; a separate; another … ` + attackNouns)
+
+var reactionMarkers = newPhraseSet(`in response|retaliation`)
 
 // listRelevantSentences returns the sentences up to the first change of topic, each without its background.
 func listRelevantSentences(sentences []tokenList) []tokenList {
 	relevant := []tokenList{removeBackground(sentences[0])}
 	for _, sentence := range sentences[1:] {
-		if topicShifts.occursIn(sentence.sliceTokens(0, maxGapLength)) {
+		kept := removeBackground(sentence)
+		isRetaliation := reactionMarkers.occursIn(sentence) && namesAction(kept)
+		if isRetaliation || topicShifts.occursIn(sentence.sliceTokens(0, maxGapLength)) {
 			break
 		}
-		relevant = append(relevant, removeBackground(sentence))
+		relevant = append(relevant, kept)
 	}
 	return relevant
 }

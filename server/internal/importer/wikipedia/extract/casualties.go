@@ -16,6 +16,7 @@ var (
 	// victimEndings follow the victims of an active verb.
 	victimEndings = newPhraseSet(`
 		in|on|near|across|during|after|when|as|by|from|inside|outside|while|throughout|amid; with a|an|the; but
+		,? and #|several|dozens of? residential? buildings|homes|houses|vehicles|cars; ,? as well as damaging|destroying
 		at the|a|an; ,? and? also? damage(s/d)|damaging|destroy(s/ed/ing)|cause(s/d)|causing|setting|sparking|capture(s/d)|capturing|seize|seizing
 		,? and? forces|disrupt(s/ed/ing)|burn(s/ing)|displace(s)|displacing|forcing|hitting|striking|triggering|cutting|knocking; , and the|a|an`)
 	victimDetails  = newPhraseSet(`,? including|mostly|among|most|many|some|all`)

@@ -18,7 +18,7 @@ var (
 		during the conflict|war; in|during 2022|2023|2024|2025|2026|2027|2028|2029
 		in|on|during|between|from|last early|late|mid? #? ` + monthNames)
 	statisticMarkers = newPhraseSet(`
-		so far; to date; since the? start|beginning|onset|outbreak|ceasefire|war|conflict|blockade|year|#|` + monthNames + `|` + weekdayNames)
+		so far; to date; since the? start|resumption|collapse|beginning|onset|outbreak|ceasefire|war|conflict|blockade|year|#|` + monthNames + `|` + weekdayNames)
 	recordMarkers = newPhraseSet(`first|second|largest|deadliest|heaviest|biggest|worst|most|deepest|highest|bringing|raising|with`)
 	// hypotheticalMarkers mean that the action has not happened, whatever the main verb is.
 	hypotheticalMarkers = newPhraseSet(`
@@ -30,7 +30,7 @@ var (
 	// nonCombatMarkers rule out an attack even when the sentence names a weapon.
 	nonCombatMarkers = newPhraseSet(`
 		accident; malfunction; misfire; technical|mechanical failure|fault|issue(s); exercise(s); drill(s); by suicide; unknown causes
-		unexploded; recruited by; controlled detonation; airdrop(s/ped); espionage; spying; cyberattack(s); cyber; hackers`)
+		unexploded; recruited by; fighting alongside|for; controlled detonation; airdrop(s/ped); espionage; spying; cyberattack(s); cyber; hackers`)
 	// civilCauses rule out an attack unless the sentence names a weapon before them.
 	civilCauses = newPhraseSet(`
 		malnutrition; starvation; famine; hunger; hypothermia; cholera; stampede; crowd crush; flood(s/ing); landslide; earthquake

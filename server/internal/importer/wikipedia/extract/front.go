@@ -35,7 +35,7 @@ var frontKeywords = newPhraseTable([]phraseRow[event.FrontID]{
 })
 
 var (
-	yemenLocations = newPhraseSet(`in|on|from|across|, yemen`)
+	yemenLocations = newPhraseSet(`in|on|from|across|, yemen; yemeni port|city|town|capital`)
 	houthiNames    = newPhraseSet(`houthi(s); ansar allah`)
 
 	// otherConflicts are fought in a front's countries but are not part of that front.

@@ -11,7 +11,7 @@ var (
 	// organization, so they count only when the area follows after a comma.
 	sitePrefixes   = newPhraseSet(`in; near; capture(s/d)|recapture(s/d)|retake(s)|enter(s); control of`)
 	objectPrefixes = newPhraseSet(`strike(s)|airstrike(s)|attack(s)|raid on?; seize(s/d); controlled|held|occupied`)
-	areaPrefixes   = newPhraseSet(`, the?; ,? in|near the?; , a|the … town|village|city in`)
+	areaPrefixes   = newPhraseSet(`, the?; ,? in|near the?; in the? ^ occupied|controlled|held|'s; , a|the … town|village|city in`)
 	secondObjects  = newPhraseSet(`and a|an|the`)
 	nameParticles  = newPhraseSet(`al|el|ad|ar|ash|az|ez|de|du`)
 	nonSettlements = newPhraseSet(`operation|ramadan|eid|christmas|easter|` + weekdayNames + `|` + monthNames)
@@ -61,6 +61,9 @@ func (r *report) matchLocality(start int) (mention, bool) {
 
 func (r *report) hasLocalityContext(found mention) bool {
 	if settlementPrefixes.endsAt(r.lead, found.start) || sitePrefixes.endsAt(r.lead, found.start) && settlementSuffixes.startsAt(r.lead, found.end) {
+		return true
+	}
+	if r.lead.getToken(found.start-1).word == "in" && found.end == len(r.lead) {
 		return true
 	}
 	prefix, ok := areaPrefixes.matchAt(r.lead, found.end)

@@ -76,6 +76,12 @@ func TestInterceptedProjectileHasNoImpact(t *testing.T) {
 	assert.Nil(t, actual.Impact)
 }
 
+func TestInterceptionIsNotAtSiteOfCounterstrike(t *testing.T) {
+	actual := requireEvent(t, "US forces intercept two Houthi drones and strike a radar in [[Taiz]].")
+
+	assert.Empty(t, actual.LocationName)
+}
+
 func TestInterceptionDefaultsToSmallDefendingCountry(t *testing.T) {
 	actual := requireEvent(t, "Kuwait intercepts four drones.", "Iran war")
 

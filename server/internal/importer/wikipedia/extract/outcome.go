@@ -42,7 +42,7 @@ var (
 		damage(s/d); damaging; a large|major|massive? fire; causing … fires; ablaze; explode(s/d); explosion(s); debris|shrapnel|fragments`)
 	missWords       = newPhraseSet(`miss(es/ed); missing its|their|the; fall(s/ing)|fell|land(s/ed/ing) short; fall(s/ing)|fell|land(s/ed/ing) in|into the|an? sea|water|open`)
 	sinkingWords    = newPhraseSet(`sink(s/ing); sunk; sank`)
-	crewedAircraft  = newPhraseSet(`fighter? jet(s); helicopter(s); warplane(s); cargo|transport? plane(s); bomber(s); aircraft; su|mig|tu|il|mi|ka|f|kc|ah|uh|c #; a 50|10`)
+	crewedAircraft  = newPhraseSet(`fighter? jet(s); helicopter(s); warplane(s); cargo|transport? plane(s); airplane(s); bomber(s); aircraft; su|mig|tu|il|mi|ka|f|kc|ah|uh|c #; a 50|10`)
 	shootdownWords  = newPhraseSet(`shoot(s/ing)|shot down; downs; downing; is|are|was|were|has|have|had|it|they downed`)
 	crashVerbs      = newPhraseSet(`crash(es/ed)`)
 	debrisWords     = newPhraseSet(`debris|fragments|shrapnel from|of; falling … debris|fragments|shrapnel; missile|drone|rocket debris|fragments`)

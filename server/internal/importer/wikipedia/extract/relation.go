@@ -25,7 +25,7 @@ var relationMarkers = newPhraseTable([]phraseRow[relation]{
 	{relationOn, `
 		on; upon; against; strike(s); struck; striking; hit(s/ting); attack(s/ed/ing); target(s/ed/ing); bomb(s/ed); bombard(s/ed); shell(s/ed)
 		raid(s/ed); storm(s/ed); invade(s/d); besiege(s); pound(s); destroy(s/ed/ing); damage(s/d); damaging; damage to; enter(s/ed/ing)
-		capture(s/d); capturing; recapture(s/d); recapturing; seize(s/d); seizing; retake(s/n); take(s/n); took; liberate(s/d); overrun(s)
+		capture(s/d); capturing; recapture(s/d); recapturing; seize(s/d); seizing; retake(s/n); take(s/n); took; retook; liberate(s/d); overrun(s)
 		reach(es/ed); encircle(s/d); surround(s); control of|over; take(s/n)|took over
 		capture|recapture|seizure|shelling|bombing|bombardment|siege|invasion of`},
 	{relationIn, `in and around`},

@@ -47,6 +47,7 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 	if r.predicate, ok = findPredicate(r.lead); !ok || !r.isFactual() || isNonCombat(r.lead) {
 		return nil, SkipNoAction
 	}
+	r.removeCounterstrike()
 	r.speaker = r.findSpeaker(fullSentences[0])
 	r.isUnconfirmed = r.speaker == nil && r.isIndirectReport(fullSentences[0])
 	r.attacker = r.findAttacker()
@@ -66,6 +67,16 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 		return nil, SkipUnspecific
 	}
 	return r, NotSkipped
+}
+
+var counterstrikes = newPhraseSet(`and also|then? struck|strike(s)|attack(s/ed)|bomb(s/ed)|hit(s)|launch(es/ed) a|an|the|#|^`)
+
+// removeCounterstrike keeps the site of the defender's own strike from being taken for that of its interception.
+func (r *report) removeCounterstrike() {
+	if r.predicate.value == actionIntercept && !r.predicate.isPassive {
+		r.sentences[0] = r.lead[:r.predicate.end+len(counterstrikes.cutBefore(r.getObject()))]
+		r.lead, r.body = r.sentences[0], slices.Concat(r.sentences...)
+	}
 }
 
 // namesOnlyVictims reports whether the clause says who was harmed but names no weapon and no attack.

@@ -3,7 +3,6 @@ package extract
 import (
 	"cmp"
 	"slices"
-	"strings"
 
 	"groundtrack/server/internal/event"
 )
@@ -12,7 +11,9 @@ const (
 	nationwideMissileCount = 50
 	// nationwideDroneCount drones aimed at a country as a whole describe a nationwide attack.
 	nationwideDroneCount = 100
-	siteModifiers        = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|gas|data|energy|power|nuclear|major|more?`
+	siteNouns            = `cities|towns|villages|settlements|sites|bases|ports|airports|airfields|airbases|refineries|depots|bridges|` +
+		`stations|substations|plants|factories|centers|centres|schools|hospitals|markets|camps`
+	siteModifiers = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|gas|data|energy|power|nuclear|major|more?`
 )
 
 var (
@@ -22,8 +23,10 @@ var (
 	massAttacks       = newPhraseSet(`massive|largest|large … drone|missile|air|aerial attack|strike(s)|barrage`)
 	severalSites      = newPhraseSet(`
 		several|multiple|various|numerous|#|many of? other|different|separate? ` + siteModifiers + ` ` + siteModifiers + ` ` +
-		`cities|towns|villages|settlements|regions|oblasts|provinces|governorates|areas|locations|sites|targets|bases|ports|airports|airfields|airbases|refineries|facilities|stations|plants|schools|hospitals|markets|camps
+		siteNouns + `|regions|oblasts|provinces|governorates|areas|locations|targets|facilities
 		villages|towns|cities|settlements of ^; separate israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
+	pluralSites      = newPhraseSet(siteNouns)
+	singleMarkers    = newPhraseSet(`one of`)
 	inclusionMarkers = newPhraseSet(`including`)
 	villageMarkers   = newPhraseSet(`village(s); settlement(s); hamlet(s); area; base; camp; neighborhood|neighbourhood`)
 	townMarkers      = newPhraseSet(`town(s); city; cities; capital`)
@@ -80,8 +83,14 @@ func (r *locatedReport) hasSeveralSites() bool {
 		return found.relation == relationAcross && found.scale > scaleTown
 	})
 	isOneOfSeveral := r.extent != nil && inclusionMarkers.occursIn(r.lead[r.extent.end:r.site.start])
-	isPluralSettlement := r.target.class == targetSettlement && strings.HasSuffix(r.target.noun, "s")
-	return isAcrossArea || isOneOfSeveral || isPluralSettlement || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
+	return isAcrossArea || isOneOfSeveral || r.hasPluralTarget() || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
+}
+
+// hasPluralTarget is true for "strikes on oil refineries", unless they are parts of one named facility.
+func (r *locatedReport) hasPluralTarget() bool {
+	isInFacility := r.site != nil && r.site.scale == scaleFacility
+	isOneOfThem := singleMarkers.occursIn(r.lead.sliceTokens(r.target.start-maxNameLength, r.target.start))
+	return pluralSites.occursIn(tokenizeText(r.target.noun)) && !isInFacility && !isOneOfThem
 }
 
 func (r *locatedReport) isTownCaptured() bool {

@@ -6,8 +6,9 @@ var (
 	// narrowingMarkers lead from the whole area of an action to one site in it.
 	narrowingMarkers = newPhraseSet(`including; , killing|injuring|wounding|damaging|hitting|with`)
 	// listTails lead from a site to the last name of its list, and listEndings follow that name.
-	listTails   = newPhraseSet(`, ^ ^? ,? and; and`)
-	listEndings = newPhraseSet(`,|in`)
+	listTails    = newPhraseSet(`, ^ ^? ,? and; and`)
+	listPrefixes = newPhraseSet(`^ ,? and in|on? the?`)
+	listEndings  = newPhraseSet(`,|in`)
 )
 
 // findExtent returns the area of an action of which site is only one part, as in "strikes across Ukraine kill five,
@@ -33,7 +34,8 @@ func (r *report) listOtherSites(site *location, locations []location) []location
 	var others []location
 	isList := false
 	for _, other := range locations {
-		if other.start <= site.start || other.getRank() != site.getRank() || isSameSite(*site, other) {
+		isPeer := other.getRank() == site.getRank() || listPrefixes.endsAt(r.lead, other.start)
+		if other.start <= site.start || !isPeer || isSameSite(*site, other) {
 			continue
 		}
 		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {

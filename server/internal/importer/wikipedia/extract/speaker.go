@@ -4,7 +4,7 @@ var (
 	claimVerbs           = newPhraseSet(`claim(s); announce(s); confirm(s)`)
 	sourceMarkers        = newPhraseSet(`according to`)
 	responsibilityClaims = newPhraseSet(`claim(s/ed/ing)|take(s)|took responsibility|credit; claim(s/ed) the attack(s)`)
-	passiveClaims        = newPhraseSet(`claimed by`)
+	passiveClaims        = newPhraseSet(attackNouns + `|responsibility … claimed by`)
 	negations            = newPhraseSet(`no|not|none|neither|without|nobody`)
 	unconfirmedMarkers   = newPhraseSet(`reportedly; allegedly; purportedly; is|are reported`)
 

@@ -60,12 +60,12 @@ var (
 	targetIntroducers = newPhraseSet(`
 		on|at|against|upon|inside|targeting|hitting|striking|target(s/ed)|hit(s)|strike(s)|struck|attack(s/ed)|bomb(s/ed)|shell(s/ed)
 		raid(s/ed)|storm(s/ed)|ambush(es/ed)|destroy(s/ed)|damage(s/d)|sink(s)|sunk|sank|disable(s/d)|hijack(s/ed)|torch(es)|enter(s)
-		capture(s/d)|recapture(s/d)|seize(s/d)|retake(s/n)|overrun(s); shelling|bombing|control of; fire to; fire(s/d)|crash(es) into`)
+		capture(s/d)|recapture(s/d)|seize(s/d)|retake(s/n)|retook|overrun(s); shelling|bombing|control of; fire to; fire(s/d)|crash(es) into`)
 	// targetBoundaries end the noun phrase that follows an introducer.
 	targetBoundaries = newPhraseSet(`
 		in|near|by|from|with|to|for|across|over|when|while|that|during|outside|off|,|kill(s/ed/ing)|injure(s/d)|injuring|wounding|causing|damaging|destroying`)
 	// compoundHeads follow a target noun that only modifies another noun or introduces a name: "port city", "town of".
-	compoundHeads = newPhraseSet(`city|town|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
+	compoundHeads = newPhraseSet(`city|town|convoy|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
 	// casualtyBreakdowns name a target that belongs to only a part of the action.
 	casualtyBreakdowns = newPhraseSet(`including at? least? #|victims`)
 	// platformMarkers precede a ship that fired.

@@ -50,6 +50,7 @@ func TestTitleKeepsAttribution(t *testing.T) {
 		{"own claim", "The Houthis say they attacked a tanker in the [[Gulf of Aden]].", "Houthis claim attack on tanker in the Gulf of Aden"},
 		{"claim as a noun", "The Houthis claim an attack on [[Eilat]].", "Houthis claim attack on Eilat"},
 		{"claim in a later sentence", "A drone hits [[Eilat]], Israel. The Houthis claim responsibility.", "Houthis claim drone strike on Eilat"},
+		{"claimant with a preposition in its name", "A drone hits [[Eilat]], Israel. The Islamic Resistance in Iraq claims responsibility.", "Iraqi militia claims drone strike on Eilat"},
 		{"claimed capture", "Russia says its forces have captured [[Prohres]], Ukraine.", "Russia claims capture of Prohres"},
 		{"claimed advance", "Russia says its troops have entered [[Prohres]], Ukraine.", "Russia claims advance in Prohres"},
 		{"claimed sinking", "Ukraine claims to have sunk a Russian corvette in the [[Black Sea]].", "Ukraine claims sinking of Russian corvette in the Black Sea"},

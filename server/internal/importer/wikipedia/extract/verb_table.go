@@ -46,7 +46,7 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		sink(s); sunk; sank; explode(s/d); catch(es)|caught on? fire; set(s) on? fire|ablaze; crash(es/ed); burn(s/ed)
 		cause(s/d)|spark(s)|ignite(s) … fire(s)|damage|explosion(s)|blackout(s)|outage(s)|destruction|injuries|casualties
 		leave(s)|left … dead|injured|wounded|without; fall(s)|fell|land(s/ed) in|on|near|into; impact(s)
-		is|are|were|been reported|heard; is|are confirmed … killed|dead
+		is|are|were|been reported|heard; is|are also? confirmed … killed|dead
 		occur(s/red); take(s) on water; is|are ablaze; eliminate(s/d)`},
 	{actionIntercept, `intercept(s/ed); shoot(s)|shot down; down(s/ed)`},
 	{actionCapture, `
