@@ -4,96 +4,65 @@ package editorial
 import (
 	"errors"
 	"fmt"
+	"runtime"
 	"slices"
 	"time"
 
-	"go.yaml.in/yaml/v4"
+	"golang.org/x/sync/errgroup"
 
 	"groundtrack/server/internal/event"
 )
 
-// document is the top level of a file. Its records stay undecoded so that each reports its own errors.
-type document struct {
-	Events  []yaml.Node `json:"events"`
-	Straits []yaml.Node `json:"straits"`
-}
-
-// reader accumulates the records and errors of several files.
-type reader struct {
-	now         time.Time
-	publication event.Publication
-	// idLocations maps each id to the file and line of its first use.
-	idLocations map[string]string
-	errors      []error
-}
-
 // ReadPublication reads and validates the files and directories in paths.
 // The error lists every fault, one a line, with its file, line, record, field and value.
 func ReadPublication(paths []string, now time.Time) (event.Publication, error) {
-	r := &reader{now: now, idLocations: map[string]string{}}
-	var files []string
+	var filePaths []string
+	var faults []error
 	for _, path := range paths {
-		pathFiles, err := listFiles(path)
-		if err != nil {
-			r.errors = append(r.errors, err)
-		}
-		files = append(files, pathFiles...)
+		found, err := listFiles(path)
+		filePaths = append(filePaths, found...)
+		faults = append(faults, err)
 	}
-	slices.Sort(files)
-	for _, file := range slices.Compact(files) {
-		r.readFile(file)
+	slices.Sort(filePaths)
+
+	var publication event.Publication
+	var declarations []declaration
+	for _, file := range readFiles(slices.Compact(filePaths), now) {
+		publication.Events = append(publication.Events, file.publication.Events...)
+		publication.Straits = append(publication.Straits, file.publication.Straits...)
+		declarations = append(declarations, file.declarations...)
+		faults = append(faults, file.errors...)
 	}
-	if len(r.errors) > 0 {
-		return event.Publication{}, errors.Join(r.errors...)
+	if err := errors.Join(append(faults, findRepeatedIDs(declarations)...)...); err != nil {
+		return event.Publication{}, err
 	}
-	return r.publication, nil
+	return publication, nil
 }
 
-func (r *reader) readFile(path string) {
-	roots, err := parseFile(path)
-	if err != nil {
-		r.errors = append(r.errors, err)
-		return
+// readFiles reads the files concurrently and returns them in the order of paths.
+func readFiles(paths []string, now time.Time) []*recordFile {
+	files := make([]*recordFile, len(paths))
+	var readers errgroup.Group
+	readers.SetLimit(runtime.GOMAXPROCS(0))
+	for index, path := range paths {
+		readers.Go(func() error {
+			files[index] = readRecordFile(path, now)
+			return nil
+		})
 	}
-	for _, root := range roots {
-		var lists document
-		r.addFieldErrors(path, "top level", decodeNode(root, &lists))
-		for index := range lists.Events {
-			e := readRecord(r, path, "event", &lists.Events[index], event.Validate)
-			r.publication.Events = append(r.publication.Events, e)
-		}
-		for index := range lists.Straits {
-			strait := readRecord(r, path, "strait", &lists.Straits[index], event.ValidateStrait)
-			r.publication.Straits = append(r.publication.Straits, strait)
-		}
-	}
+	_ = readers.Wait() // Each recordFile holds its own errors.
+	return files
 }
 
-func readRecord[T any](r *reader, path, recordType string, node *yaml.Node, validate func(T, time.Time) error) T {
-	var record T
-	decoded := decodeNode(node, &record)
-	if invalid, found := errors.AsType[*event.ValidationError](validate(record, r.now)); found {
-		decoded.addValidationErrors(invalid.Fields)
-	}
-
-	label := recordType
-	if id := decoded.getText("id"); id != "" {
-		label = fmt.Sprintf("%s %q", recordType, id)
-		if location, isRepeated := r.idLocations[id]; isRepeated {
-			decoded.addError("id", "is already used at "+location, id)
+func findRepeatedIDs(declarations []declaration) []error {
+	var repetitions []error
+	firstLocations := map[string]string{}
+	for _, d := range declarations {
+		if firstLocation, isRepeated := firstLocations[d.id]; isRepeated {
+			repetitions = append(repetitions, fmt.Errorf("%s: %s: id is already used at %s", d.location, d.label, firstLocation))
 		} else {
-			r.idLocations[id] = fmt.Sprintf("%s:%d", path, decoded.findLine("id"))
+			firstLocations[d.id] = d.location
 		}
 	}
-	r.addFieldErrors(path, label, decoded)
-	return record
-}
-
-func (r *reader) addFieldErrors(path, label string, decoded *decoder) {
-	slices.SortStableFunc(decoded.errors, func(a, b event.FieldError) int {
-		return decoded.findLine(a.Field) - decoded.findLine(b.Field)
-	})
-	for _, fieldError := range decoded.errors {
-		r.errors = append(r.errors, fmt.Errorf("%s:%d: %s: %w", path, decoded.findLine(fieldError.Field), label, fieldError))
-	}
+	return repetitions
 }
