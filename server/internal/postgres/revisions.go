@@ -24,7 +24,7 @@ func (s *Store) LoadLatestRevision(ctx context.Context) (int64, error) {
 
 // LoadChangedDays calls visitDay with all records of each day that changed after sinceRevision.
 // All days reflect the same committed state. A day that lost its last record has none.
-func (s *Store) LoadChangedDays(ctx context.Context, sinceRevision int64, visitDay func(date string, records []event.Record) error) error {
+func (s *Store) LoadChangedDays(ctx context.Context, sinceRevision int64, visitDay func(date string, records []event.Record)) error {
 	err := s.runRead(ctx, func(tx pgx.Tx) error {
 		dates, err := queryRows(ctx, tx, pgx.RowTo[string], selectChangedDatesSQL, sinceRevision)
 		if err != nil {
@@ -37,7 +37,8 @@ func (s *Store) LoadChangedDays(ctx context.Context, sinceRevision int64, visitD
 				if err != nil {
 					return err
 				}
-				return visitDay(date, records)
+				visitDay(date, records)
+				return nil
 			})
 		}
 		return tx.SendBatch(ctx, batch).Close()

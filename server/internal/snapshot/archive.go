@@ -3,10 +3,14 @@ package snapshot
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"maps"
+	"runtime"
 	"slices"
 	"time"
+
+	"golang.org/x/sync/errgroup"
 
 	"groundtrack/server/internal/event"
 	"groundtrack/server/internal/payload"
@@ -72,6 +76,11 @@ func applyChanges(ctx context.Context, store Store, previous *Archive, revision 
 	if err != nil {
 		return nil, err
 	}
+	changedDays, err := loadChangedDays(ctx, store, previous.revision)
+	if err != nil {
+		return nil, err
+	}
+
 	archive := &Archive{
 		Days:        map[string]*Day{},
 		SearchYears: map[string]payload.Payload{},
@@ -79,24 +88,36 @@ func applyChanges(ctx context.Context, store Store, previous *Archive, revision 
 		straits:     straits.ListCurrent(),
 	}
 	maps.Copy(archive.Days, previous.Days)
-	maps.Copy(archive.SearchYears, previous.SearchYears)
-
-	changedYears := map[string]bool{}
-	err = store.LoadChangedDays(ctx, previous.revision, func(date string, records []event.Record) (err error) {
-		changedYears[date[:len("YYYY")]] = true
-		archive.Days[date], err = buildDay(date, records)
-		return err
-	})
-	if err != nil {
-		return nil, err
-	}
+	maps.Copy(archive.Days, changedDays)
 	if err := archive.indexDays(); err != nil {
 		return nil, err
 	}
+
+	changedYears := map[string]bool{}
+	for date := range changedDays {
+		changedYears[date[:len("YYYY")]] = true
+	}
+	maps.Copy(archive.SearchYears, previous.SearchYears)
 	for year := range changedYears {
 		archive.SearchYears[year] = buildSearchYear(archive, year)
 	}
 	return archive, nil
+}
+
+// loadChangedDays builds the days concurrently while the store is still reading, and returns them by date.
+func loadChangedDays(ctx context.Context, store Store, sinceRevision int64) (map[string]*Day, error) {
+	days := map[string]*Day{}
+	var builders errgroup.Group
+	builders.SetLimit(runtime.GOMAXPROCS(0))
+	err := store.LoadChangedDays(ctx, sinceRevision, func(date string, records []event.Record) {
+		day := new(Day)
+		days[date] = day
+		builders.Go(func() (err error) {
+			*day, err = buildDay(date, records)
+			return err
+		})
+	})
+	return days, errors.Join(err, builders.Wait())
 }
 
 // indexDays derives dates, entries and DayIndex from Days.

@@ -40,10 +40,10 @@ func (e *Entry) IsPublished() bool {
 	return e.occurrence.Status == event.StatusPublished
 }
 
-func buildDay(date string, records []event.Record) (*Day, error) {
+func buildDay(date string, records []event.Record) (Day, error) {
 	slices.SortFunc(records, func(a, b event.Record) int { return event.CompareByTime(a.Event, b.Event) })
 
-	day := &Day{}
+	var day Day
 	var published []*Entry
 	var encodedEvents [][]byte
 	for _, record := range records {
@@ -54,11 +54,11 @@ func buildDay(date string, records []event.Record) (*Day, error) {
 		}
 		encodedEvent, err := json.Marshal(record.Event)
 		if err != nil {
-			return nil, fmt.Errorf("encode event %q: %w", entry.ID, err)
+			return Day{}, fmt.Errorf("encode event %q: %w", entry.ID, err)
 		}
 		encodedSearchEntry, err := json.Marshal(newSearchEntry(record.Event))
 		if err != nil {
-			return nil, fmt.Errorf("encode search entry %q: %w", entry.ID, err)
+			return Day{}, fmt.Errorf("encode search entry %q: %w", entry.ID, err)
 		}
 		published = append(published, entry)
 		encodedEvents = append(encodedEvents, encodedEvent)

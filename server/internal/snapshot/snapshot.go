@@ -23,7 +23,7 @@ type Snapshot struct {
 // Store is the database that snapshots are built from.
 type Store interface {
 	LoadLatestRevision(ctx context.Context) (int64, error)
-	LoadChangedDays(ctx context.Context, sinceRevision int64, visitDay func(date string, records []event.Record) error) error
+	LoadChangedDays(ctx context.Context, sinceRevision int64, visitDay func(date string, records []event.Record)) error
 	LoadStraits(ctx context.Context) (event.StraitRecords, error)
 }
 
