@@ -7,6 +7,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -18,6 +19,9 @@ import (
 	"groundtrack/server/internal/website"
 )
 
+// defaultMemoryLimit is a soft limit. Without one, the heap grows to twice the snapshot between collections.
+const defaultMemoryLimit = 240 << 20
+
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
@@ -27,6 +31,9 @@ func newServeCommand() *cobra.Command {
 			config, err := loadServeConfig()
 			if err != nil {
 				return err
+			}
+			if os.Getenv("GOMEMLIMIT") == "" {
+				debug.SetMemoryLimit(defaultMemoryLimit)
 			}
 			listener, err := new(net.ListenConfig).Listen(command.Context(), "tcp", config.listenAddress)
 			if err != nil {

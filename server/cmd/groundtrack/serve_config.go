@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"os"
+	"path/filepath"
 	"regexp"
 	"strings"
 
@@ -51,8 +52,8 @@ func validateWebsiteDirectory(directory string) error {
 	if directory == "" {
 		return nil
 	}
-	if _, err := os.ReadDir(directory); err != nil {
-		return fmt.Errorf("WEBSITE_DIRECTORY must be a readable directory: %w", err)
+	if _, err := os.Stat(filepath.Join(directory, "index.html")); err != nil {
+		return fmt.Errorf("WEBSITE_DIRECTORY must hold the built website: %w", err)
 	}
 	return nil
 }

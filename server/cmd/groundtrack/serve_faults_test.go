@@ -117,6 +117,7 @@ func TestShutdownFinishesOpenRequest(t *testing.T) {
 	// The content is incompressible and exceeds the socket buffers, so the handler blocks until the client reads.
 	content := make([]byte, 32<<20)
 	rand.Read(content)
+	f.writeFile("index.html", "home page")
 	f.writeFile("large.bin", string(content))
 	server := f.withVariables("WEBSITE_DIRECTORY=.").startServer()
 	response, err := server.openPath("/large.bin")

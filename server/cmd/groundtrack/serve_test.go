@@ -73,7 +73,7 @@ func TestServeNamesInvalidVariable(t *testing.T) {
 	for expected, variables := range map[string][]string{
 		"DATABASE_URL is required":                       {"DATABASE_URL="},
 		"open LISTEN_ADDRESS":                            {"LISTEN_ADDRESS=8080"},
-		"WEBSITE_DIRECTORY must be a readable directory": {"WEBSITE_DIRECTORY=missing"},
+		"WEBSITE_DIRECTORY must hold the built website":  {"WEBSITE_DIRECTORY=missing"},
 		"PUBLIC_URL must be an origin":                   {"PUBLIC_URL=groundtrack.example"},
 		"IOS_APP_ID must be the 10-character team id":    {"IOS_APP_ID=org.example.app"},
 		"ANDROID_CERT_FINGERPRINTS must be set together": {"ANDROID_PACKAGE_NAME=org.example.app"},

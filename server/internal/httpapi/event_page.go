@@ -17,7 +17,7 @@ func (h *handler) serveEventPage(w http.ResponseWriter, r *http.Request) {
 	setSecurityHeaders(w, r)
 	home, err := h.Website.LoadFile(indexPage)
 	if err != nil {
-		h.serveInternalError(w, r, fmt.Errorf("load %s: %w", indexPage, err))
+		h.serveInternalError(w, r, err)
 		return
 	}
 	preview, status, err := describeEvent(h.GetSnapshot(), r.PathValue("eventId"))

@@ -66,9 +66,9 @@ func writeContent(w http.ResponseWriter, status int, contentType string, content
 
 func writeObject(w http.ResponseWriter, status int, object map[string]string) {
 	w.Header().Set("Cache-Control", cacheNever)
-	w.Header().Set("Content-Type", contentTypeJSON)
-	w.WriteHeader(status)
-	_ = json.NewEncoder(w).Encode(object)
+	// Encoding a map of strings cannot fail.
+	encoded, _ := json.Marshal(object)
+	writeContent(w, status, contentTypeJSON, encoded)
 }
 
 func writeError(w http.ResponseWriter, status int, message string) {
@@ -78,5 +78,6 @@ func writeError(w http.ResponseWriter, status int, message string) {
 func writeRedirect(w http.ResponseWriter, location string) {
 	w.Header().Set("Cache-Control", cacheNever)
 	w.Header().Set("Location", location)
+	w.Header().Set("Content-Length", "0")
 	w.WriteHeader(http.StatusTemporaryRedirect)
 }

@@ -50,6 +50,7 @@ func NewHandler(options Options) http.Handler {
 	if options.Website == nil {
 		mux.HandleFunc("GET /", serveUnknownRoute)
 	} else {
+		mux.HandleFunc("GET /{$}", h.serveHomePage)
 		mux.HandleFunc("GET /e/{eventId}", h.serveEventPage)
 		mux.HandleFunc("GET /", h.serveWebsiteFile)
 	}

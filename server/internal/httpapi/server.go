@@ -20,14 +20,15 @@ const (
 // Serve answers requests on listener until ctx is canceled, then lets open requests finish.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
-		Handler:        handler,
+		Handler:        bufferResponses(handler),
+		ConnContext:    storeConnection,
 		ReadTimeout:    readTimeout,
 		WriteTimeout:   writeTimeout,
 		IdleTimeout:    idleTimeout,
 		MaxHeaderBytes: maxHeaderBytes,
 	}
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
+	go func() { serveErrors <- server.Serve(bufferedListener{listener}) }()
 
 	select {
 	case err := <-serveErrors:

@@ -3,7 +3,9 @@ package httpapi_test
 import (
 	"io"
 	"net"
+	"strings"
 	"testing"
+	"testing/fstest"
 	"testing/synctest"
 	"time"
 
@@ -32,16 +34,32 @@ func (fakeListener) Addr() net.Addr {
 	return &net.TCPAddr{}
 }
 
-// openRequest starts a server and returns an unbuffered connection on which one request has been sent.
+// largeFile exceeds the write buffer of net/http.
+var largeFile = strings.Repeat("x", 20_000)
+
+// openRequest starts a server and returns an unbuffered connection on which largeFile has been requested.
 func openRequest(t *testing.T) net.Conn {
 	t.Helper()
 	listener := make(fakeListener)
-	go func() { assert.NoError(t, httpapi.Serve(t.Context(), listener, newHandler(nil, nil))) }()
+	handler := newHandler(nil, fstest.MapFS{"large.txt": {Data: []byte(largeFile)}})
+	go func() { assert.NoError(t, httpapi.Serve(t.Context(), listener, handler)) }()
 	client, server := net.Pipe()
 	listener <- server
-	_, err := io.WriteString(client, "GET /healthz HTTP/1.1\r\nHost: localhost\r\n\r\n")
+	_, err := io.WriteString(client, "GET /large.txt HTTP/1.1\r\nHost: localhost\r\n\r\n")
 	require.NoError(t, err)
 	return client
+}
+
+func TestResponseIsSentInOneWrite(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		buffer := make([]byte, 2*len(largeFile))
+
+		// A read from a net.Pipe returns the data of at most one write.
+		length, err := openRequest(t).Read(buffer)
+
+		require.NoError(t, err)
+		assert.Contains(t, string(buffer[:length]), "\r\n\r\n"+largeFile)
+	})
 }
 
 func TestClientThatStopsReadingIsDropped(t *testing.T) {

@@ -6,12 +6,26 @@ import (
 	"net/http"
 	"net/url"
 	"strings"
+
+	"groundtrack/server/internal/payload"
+	"groundtrack/server/internal/website"
 )
 
 const indexPage = "index.html"
 
 const contentSecurityPolicy = "default-src 'self'; img-src 'self' blob: data:; font-src 'self' data:; " +
 	"style-src 'self' 'unsafe-inline'; worker-src 'self' blob:; object-src 'none'; base-uri 'none'; form-action 'self'"
+
+func (h *handler) serveHomePage(w http.ResponseWriter, r *http.Request) {
+	setSecurityHeaders(w, r)
+	home, err := h.Website.LoadFile(indexPage)
+	if err != nil {
+		h.serveInternalError(w, r, err)
+		return
+	}
+	page := website.ResolvePreviewURLs(home.Payload.Content, h.PublicURL)
+	writePayload(w, r, payload.NewUncompressed(page), home.ContentType, cacheRevalidate)
+}
 
 func (h *handler) serveWebsiteFile(w http.ResponseWriter, r *http.Request) {
 	setSecurityHeaders(w, r)

@@ -10,7 +10,7 @@ import (
 )
 
 var websiteFiles = fstest.MapFS{
-	"index.html":                   {Data: []byte(`<head><!--link-preview--><title>Home</title><!--/link-preview--></head><main></main>`)},
+	"index.html":                   {Data: []byte(`<!--link-preview--><meta property="og:image" content="/preview.png" /><!--/link-preview-->`)},
 	"404.html":                     {Data: []byte("not-found page")},
 	"globe/index.html":             {Data: []byte("globe page")},
 	"assets/home-1a2.js":           {Data: []byte("script")},
@@ -21,6 +21,10 @@ var websiteFiles = fstest.MapFS{
 func getWebsitePath(t *testing.T, path string) *httptest.ResponseRecorder {
 	t.Helper()
 	return sendGet(t, newHandler(nil, websiteFiles), path, nil)
+}
+
+func TestHomePageNamesPreviewImageByAbsoluteURL(t *testing.T) {
+	assert.Contains(t, getWebsitePath(t, "/").Body.String(), `content="https://groundtrack.example/preview.png"`)
 }
 
 func TestDirectoryServesItsIndexPage(t *testing.T) {

@@ -3,6 +3,7 @@ package website
 
 import (
 	"cmp"
+	"fmt"
 	"io/fs"
 	"mime"
 	"path"
@@ -42,11 +43,11 @@ func NewFiles(directory fs.FS) *Files {
 }
 
 // LoadFile returns the file at the slash-separated path name.
-// The error is fs.ErrNotExist unless name is a regular file that is not hidden.
+// The error wraps fs.ErrNotExist unless name is a regular file that is not hidden.
 func (f *Files) LoadFile(name string) (File, error) {
 	info, err := fs.Stat(f.directory, name)
 	if err != nil || !info.Mode().IsRegular() || isHidden(name) {
-		return File{}, fs.ErrNotExist
+		return File{}, fmt.Errorf("load website file %q: %w", name, fs.ErrNotExist)
 	}
 
 	f.mutex.RLock()

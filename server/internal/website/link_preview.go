@@ -35,6 +35,11 @@ type LinkPreview struct {
 	EventID   string
 }
 
+// ResolvePreviewURLs returns page with publicURL before each path in a meta tag. Messengers accept only absolute URLs.
+func ResolvePreviewURLs(page []byte, publicURL string) []byte {
+	return bytes.ReplaceAll(page, []byte(` content="/`), []byte(` content="`+template.HTMLEscapeString(publicURL)+"/"))
+}
+
 // InsertLinkPreview returns page with the text between the link-preview markers replaced by the tags of preview.
 func InsertLinkPreview(page []byte, preview LinkPreview) ([]byte, error) {
 	before, rest, _ := bytes.Cut(page, []byte(previewStartMarker))
