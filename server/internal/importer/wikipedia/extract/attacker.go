@@ -20,7 +20,7 @@ var (
 		`|artillery|fire|gunfire|bomb(s)|shell(s)|mortar|operation(s)|shooting(s)`)
 	attackVerbsAfterActor = newPhraseSet(`
 		defense|defence|armed|air|special|security? force(s)? troops|soldiers|military|army|militants|fighters|rebels|gunmen|insurgents|jets|warplanes|tank(s)? ` +
-		`launch(es/ed)|open(s/ed)|fire(s/d)|attack(s/ed)|shell(s/ed)|strike(s)|struck|bomb(s/ed)|raid(s/ed)|storm(s/ed)|ambush(es/ed)|shoot(s)`)
+		`launch(es/ed)|conduct(s/ed)|open(s/ed)|fire(s/d)|attack(s/ed)|shell(s/ed)|strike(s)|struck|bomb(s/ed)|raid(s/ed)|storm(s/ed)|ambush(es/ed)|shoot(s)`)
 	agentPrefixes = newPhraseSet(`by|from the|an|a? paramilitary|rebel|islamist|jihadist|militant? group?; by the? … backed|affiliated|linked|aligned`)
 	nonAgentVerbs = newPhraseSet(`held|run|down|besieged|intercepted|downed|repelled|captured`)
 	// agentParticiples are the participles before "by" that name an attacker but are not in verbs.

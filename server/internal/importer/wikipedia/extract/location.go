@@ -106,7 +106,7 @@ func (l location) getRank() scale {
 }
 
 func (l location) isExact() bool {
-	return l.scale <= scaleTown && (l.relation == relationIn || l.relation == relationOn || l.relation == relationAcross)
+	return l.scale <= scaleTown && !l.isApproximate && (l.relation == relationIn || l.relation == relationOn || l.relation == relationAcross)
 }
 
 // buildPosition requires a geotag.

@@ -44,6 +44,7 @@ func TestImpactIsEstimatedUnlessInTownOrFacility(t *testing.T) {
 		{"near a town", "Israeli jets bomb a depot near [[Sidon]].", true},
 		{"region", "Shelling hits [[Sumy Oblast]], Ukraine.", true},
 		{"region named after a town", "Shelling hits the [[Sumy]] region of Ukraine.", true},
+		{"town linked to its district", "M23 rebels attack [[Masisi Territory|Masisi]].", true},
 		{"sea", "A Houthi missile hits a tanker in the [[Red Sea]].", true},
 	} {
 		t.Run(test.name, func(t *testing.T) {

@@ -15,7 +15,9 @@ type mention struct {
 	scale       scale
 	// isScaleKnown is false when only the geotag can tell the scale.
 	isScaleKnown bool
-	relation     relation
+	// isApproximate is true when the coordinates are those of the district around the named town.
+	isApproximate bool
+	relation      relation
 }
 
 var (
@@ -117,6 +119,9 @@ func (r *report) matchLink(index int) (mention, bool) {
 		if !found.isScaleKnown && strings.ContainsAny(found.name, "0123456789") {
 			found.name = label.quoteText(r.item.Text) // The title is a code, such as "IR-40".
 		}
+		if found.scale == scaleDistrict && isSettlementName(label) && len(takeName(label)) == len(label) && !r.precedesScaleWord(end) {
+			found.name, found.scale, found.isApproximate = capitalizeFirst(label.quoteText(r.item.Text)), scaleTown, true
+		}
 		if !slices.ContainsFunc(label, func(t token) bool { return t.isCapitalized }) || isActorName(label) {
 			found.scale = scaleNone
 		}
@@ -124,6 +129,13 @@ func (r *report) matchLink(index int) (mention, bool) {
 		return found, found.scale != scaleNone || label[0].isCapitalized
 	}
 	return mention{}, false
+}
+
+var scaleWords = newPhraseSet(`district(s)|raion(s)|island(s)|territory|territories|county|counties|township(s)|region(s)`)
+
+// precedesScaleWord is true after either name of "the Tyre and Sidon districts".
+func (r *report) precedesScaleWord(index int) bool {
+	return scaleWords.occursIn(prepositions.cutBefore(r.lead.sliceTokens(index, index+maxGapLength)))
 }
 
 var demonyms = newPhraseSet(`palestinian(s)|bedouin(s)|druze|rohingya|christians|omani|yemeni|sudanese|cypriot|belarusian|crimean|gazan|kurdish|chechen|ethiopian|chadian|azerbaijani|maltese|israelis|ukrainians|russians|syrians`)

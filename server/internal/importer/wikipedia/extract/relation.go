@@ -36,7 +36,7 @@ var relationMarkers = newPhraseTable([]phraseRow[relation]{
 		road|highway|route|bridge between`},
 	{relationOff, `off; coast of`},
 	{relationToward, `toward(s); advance(s/d)|advancing on; approaching; direction of; intended for`},
-	{relationFrom, `from inside|within?; launched|fired by … forces|militants|rebels|militias in`},
+	{relationFrom, `from inside|within?; from … territory|areas in; launched|fired by … forces|militants|rebels|militias in`},
 	{relationNone, `
 		of; to; for; with; by; between; bordering; about; than; that; when; while; but; leaving; fleeing; linking; connecting
 		transiting|sailing toward(s)

@@ -8,7 +8,8 @@ import (
 )
 
 const (
-	nationwideMissileCount = 50
+	nationwideMissileCount  = 50
+	severalSitesStrikeCount = 10
 	// nationwideDroneCount drones aimed at a country as a whole describe a nationwide attack.
 	nationwideDroneCount = 100
 	siteNouns            = `cities|towns|villages|settlements|sites|bases|ports|airports|airfields|airbases|refineries|depots|bridges|` +
@@ -20,6 +21,7 @@ var (
 	nationwideMarkers = newPhraseSet(`nationwide; countrywide; nation|country wide; across|throughout the country; across|throughout in? ukraine|russia|iran|israel|lebanon|yemen|syria|sudan|mali|myanmar`)
 	missileCounts     = newPhraseSet(`# russian|iranian? ballistic|cruise? and? ballistic|cruise? missiles`)
 	droneCounts       = newPhraseSet(`# of? ^? #? long? range? attack|kamikaze|strike? drones`)
+	strikeCounts      = newPhraseSet(`# ^? airstrikes|strikes`)
 	massAttacks       = newPhraseSet(`massive|largest|large … drone|missile|air|aerial attack|strike(s)|barrage`)
 	severalSites      = newPhraseSet(`
 		several|multiple|various|numerous|#|many of? other|different|separate? ` + siteModifiers + ` ` + siteModifiers + ` ` +
@@ -83,7 +85,8 @@ func (r *locatedReport) hasSeveralSites() bool {
 		return found.relation == relationAcross && found.scale > scaleTown
 	})
 	isOneOfSeveral := r.extent != nil && inclusionMarkers.occursIn(r.lead[r.extent.end:r.site.start])
-	return isAcrossArea || isOneOfSeveral || r.hasPluralTarget() || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
+	isWave := findMaxCount(strikeCounts, r.getClause()) >= severalSitesStrikeCount
+	return isAcrossArea || isWave || isOneOfSeveral || r.hasPluralTarget() || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
 }
 
 // hasPluralTarget is true for "strikes on oil refineries", unless they are parts of one named facility.

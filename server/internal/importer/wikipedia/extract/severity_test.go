@@ -22,6 +22,7 @@ func TestSeverityFollowsScale(t *testing.T) {
 		{"several facilities", "Ukrainian drones hit three refineries in [[Tula Oblast]].", 4},
 		{"plural sites", "Ukrainian drones hit oil refineries in [[Tula Oblast]].", 4},
 		{"town and another region", "Ukrainian drones hit [[Ryazan]] and [[Tula Oblast]].", 4},
+		{"many strikes", "Israel conducts 40 airstrikes in [[Lebanon]].", 4},
 		{"town captured", "The Arakan Army captures the town of [[Lashio]].", 4},
 		{"ship sunk", "The Houthis sink a tanker in the [[Red Sea]].", 4},
 		{"crewed aircraft downed", "A Ukrainian helicopter is shot down near [[Sumy]].", 4},

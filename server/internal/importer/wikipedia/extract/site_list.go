@@ -35,7 +35,8 @@ func (r *report) listOtherSites(site *location, locations []location) []location
 	isList := false
 	for _, other := range locations {
 		isPeer := other.getRank() == site.getRank() || listPrefixes.endsAt(r.lead, other.start)
-		if other.start <= site.start || !isPeer || isSameSite(*site, other) {
+		isReferencePoint := other.relation == relationNear && site.relation != relationNear && !r.isDirectlyJoined(other)
+		if other.start <= site.start || !isPeer || isReferencePoint || isSameSite(*site, other) {
 			continue
 		}
 		if isList && !conjunctions.occursIn(r.lead[others[len(others)-1].end:other.start]) {
@@ -66,6 +67,12 @@ var casualtyConjunctions = newPhraseSet(`and injure(s/d)|injuring|wound(s/ed/ing
 func (r *report) isJoined(site, other location) bool {
 	between := r.lead[site.end:other.start]
 	return len(conjunctions.findAll(between)) > len(casualtyConjunctions.findAll(between))
+}
+
+// isDirectlyJoined tells "in Tyre and near Beirut" from "in Tyre and Sidon, south of Beirut".
+func (r *report) isDirectlyJoined(other location) bool {
+	joins := conjunctions.findAll(r.lead[:other.start])
+	return len(joins) > 0 && !commas.occursIn(r.lead[joins[len(joins)-1].end:other.start])
 }
 
 // listUnlocatedSites returns the names without coordinates in a list that starts with the town site.

@@ -58,7 +58,7 @@ var targets = newPhraseTable([]phraseRow[targetClass]{
 
 var (
 	targetIntroducers = newPhraseSet(`
-		on|at|against|upon|inside|targeting|hitting|striking|target(s/ed)|hit(s)|strike(s)|struck|attack(s/ed)|bomb(s/ed)|shell(s/ed)
+		on|at|against|upon|inside|across|targeting|hitting|striking|target(s/ed)|hit(s)|strike(s)|struck|attack(s/ed)|bomb(s/ed)|shell(s/ed)
 		raid(s/ed)|storm(s/ed)|ambush(es/ed)|destroy(s/ed)|damage(s/d)|sink(s)|sunk|sank|disable(s/d)|hijack(s/ed)|torch(es)|enter(s)
 		capture(s/d)|recapture(s/d)|seize(s/d)|retake(s/n)|retook|overrun(s); shelling|bombing|control of; fire to; fire(s/d)|crash(es) into`)
 	// targetBoundaries end the noun phrase that follows an introducer.
@@ -68,6 +68,7 @@ var (
 	compoundHeads = newPhraseSet(`city|town|convoy|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
 	// casualtyBreakdowns name a target that belongs to only a part of the action.
 	casualtyBreakdowns = newPhraseSet(`including at? least? #|victims`)
+	furtherStrikes     = newPhraseSet(`with further|other|more|additional? strikes|airstrikes|attacks`)
 	// platformMarkers precede a ship that fired.
 	platformMarkers = newPhraseSet(`from; by`)
 	ownerSuffixes   = newPhraseSet(`'s; defense|defence|armed|air? force(s); navy|naval|army|military`)
@@ -77,7 +78,7 @@ var (
 
 // findTarget returns the object of the attack, or the subject of a passive predicate.
 func (r *report) findTarget() target {
-	clause := r.getClause()
+	clause := furtherStrikes.cutBefore(r.getClause())
 	var fallback target
 	for _, found := range targets.findAll(clause) {
 		if startsLongerPhrase(clause, found) || isInBreakdown(clause, found.start) || r.isPredicate(found.start) || r.isWeapon(found) {

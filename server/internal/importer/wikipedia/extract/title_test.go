@@ -15,6 +15,7 @@ func TestTitleDescribesStrike(t *testing.T) {
 		{"two towns", "Israeli artillery shells [[Sidon]] and [[Tyre, Lebanon|Tyre]].", "Israeli shelling of Sidon and Tyre"},
 		{"area and one site", "Israeli strikes across Gaza kill 20 people, including five in [[Gaza City]].", "Israeli strikes across the Gaza Strip, including Gaza City"},
 		{"village without coordinates", "Gunmen attack the village of Kalema in [[North Kivu]].", "Attack on Kalema, North Kivu"},
+		{"reference town", "Israeli jets bomb [[Sidon]] and Mazra, south of [[Beirut]].", "Israeli airstrikes on Sidon and Mazra"},
 		{"two weapons", "Russia attacks [[Odesa]], Ukraine, with drones and missiles.", "Russian drone and missile attack on Odesa"},
 	} {
 		t.Run(test.name, func(t *testing.T) {
