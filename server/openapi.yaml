@@ -57,7 +57,7 @@ paths:
         - { name: id, in: path, required: true, schema: { type: string } }
       responses:
         '200':
-          description: The event.
+          description: The event, or the editor's record that replaced it, which has another id.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ReportedEvent' }

@@ -14,6 +14,8 @@ import (
 	"golang.org/x/text/transform"
 )
 
+const syntaxHint = `indent with spaces, quote text that holds ": ", and start a comment with "#"`
+
 // surrogatePairPattern also matches an escaped backslash, so that the text after one is not read as an escape.
 var surrogatePairPattern = regexp.MustCompile(`\\\\|\\u[dD][89abAB][[:xdigit:]]{2}\\u[dD][c-fC-F][[:xdigit:]]{2}`)
 
@@ -65,8 +67,8 @@ func describeSyntaxError(path string, content []byte, err error) error {
 	case loadError.Stage == yaml.ReaderStage:
 		return fmt.Errorf("%s: %s; save the file as UTF-8 text", path, loadError.Message)
 	default:
-		return fmt.Errorf(`%s:%d: syntax error at column %d of %.80q: %s (indent with spaces, and quote text that holds ": ")`,
-			path, loadError.Mark.Line, loadError.Mark.Column, getLine(content, loadError.Mark.Line), loadError.Message)
+		return fmt.Errorf("%s:%d: syntax error at column %d of %.80q: %s (%s)",
+			path, loadError.Mark.Line, loadError.Mark.Column, getLine(content, loadError.Mark.Line), loadError.Message, syntaxHint)
 	}
 }
 
