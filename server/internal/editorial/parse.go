@@ -3,18 +3,14 @@ package editorial
 import (
 	"bytes"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"regexp"
-	"strings"
 	"unicode/utf16"
 
 	"go.yaml.in/yaml/v4"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 )
-
-const syntaxHint = `indent with spaces, quote text that holds ": ", and start a comment with "#"`
 
 // surrogatePairPattern also matches an escaped backslash, so that the text after one is not read as an escape.
 var surrogatePairPattern = regexp.MustCompile(`\\\\|\\u[dD][89abAB][[:xdigit:]]{2}\\u[dD][c-fC-F][[:xdigit:]]{2}`)
@@ -58,27 +54,6 @@ func convertJSONEscape(escape []byte) []byte {
 		return escape
 	}
 	return fmt.Appendf(nil, `\U%08X`, utf16.DecodeRune(high, low))
-}
-
-func describeSyntaxError(path string, content []byte, err error) error {
-	switch loadError, found := errors.AsType[*yaml.LoadError](err); {
-	case !found:
-		return fmt.Errorf("%s: %w", path, err)
-	case loadError.Stage == yaml.ReaderStage:
-		return fmt.Errorf("%s: %s; save the file as UTF-8 text", path, loadError.Message)
-	default:
-		return fmt.Errorf("%s:%d: syntax error at column %d of %.80q: %s (%s)",
-			path, loadError.Mark.Line, loadError.Mark.Column, getLine(content, loadError.Mark.Line), loadError.Message, syntaxHint)
-	}
-}
-
-// getLine returns line lineNumber of content, counted from 1, or "" if there is none.
-func getLine(content []byte, lineNumber int) string {
-	lines := strings.Split(string(content), "\n")
-	if lineNumber < 1 || lineNumber > len(lines) {
-		return ""
-	}
-	return strings.TrimSuffix(lines[lineNumber-1], "\r")
 }
 
 func isNull(node *yaml.Node) bool {

@@ -45,6 +45,14 @@ func TestReportsOneErrorPerFault(t *testing.T) {
 			editValidFile("strikes a ship", "strikes School #5"),
 			`^day.yaml:6: event "rs-1": title must be in quotes.*, got "Missile strikes School #5"$`,
 		},
+		"title cut by hashtag": {
+			editValidFile("a ship", "a ship in the #RedSea"),
+			`^day.yaml:6: event "rs-1": title must be in quotes.*#RedSea"$`,
+		},
+		"unclosed quote": {
+			editValidFile("title: ", `title: "`),
+			`^day.yaml:17: syntax error .* quoted scalar that starts on line 6 .*$`,
+		},
 		"script URL": {
 			editValidFile("https://example.com/report", "javascript:alert(1)"),
 			`^day.yaml:15: event "rs-1": sources\[0\].url must be an http.*, got "javascript:alert\(1\)"$`,

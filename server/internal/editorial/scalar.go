@@ -14,8 +14,8 @@ import (
 // Each layout requires an offset. The YAML library alone would read a time without one as UTC.
 var timeLayouts = []string{time.RFC3339, "2006-01-02T15:04Z07:00", "2006-01-02T15:04:05Z0700", "2006-01-02T15:04Z0700"}
 
-// numberSignPattern matches a comment that is probably the end of a value, as in "School #5".
-var numberSignPattern = regexp.MustCompile(`^#\d`)
+// numberSignPattern matches a comment that is probably the end of a value, as in "School #5" or a hashtag.
+var numberSignPattern = regexp.MustCompile(`^#[\pL\d]`)
 
 func (d *decoder) decodeScalar(field string, node *yaml.Node, target reflect.Value) {
 	text := normalizeText(node.Value)
