@@ -47,16 +47,18 @@ export function FeedWidget({
       ) : (
         <WidgetMessage icon={faNewspaper} text={summary} />
       )}
-      <FlexWidget style={styles.footer}>
-        <FlexWidget style={styles.footnote}>
-          {notice ? (
-            <WidgetText variant="notice" text={notice} maxLines={2} />
-          ) : (
-            <WidgetText variant="detail" text={t('content.disclaimer')} />
-          )}
+      {drawTime !== null && (
+        <FlexWidget style={styles.footer}>
+          <FlexWidget style={styles.footnote}>
+            {notice ? (
+              <WidgetText variant="notice" text={notice} maxLines={2} />
+            ) : (
+              <WidgetText variant="detail" text={t('content.disclaimer')} />
+            )}
+          </FlexWidget>
+          <WidgetText variant="detail" text={drawTime} />
         </FlexWidget>
-        <WidgetText variant="detail" text={drawTime} />
-      </FlexWidget>
+      )}
     </WidgetCard>
   );
 }

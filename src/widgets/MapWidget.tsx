@@ -28,6 +28,7 @@ import {
 /** From this size, the newest events are listed below the map. */
 const MIN_SIZE_WITH_LIST: Size = { width: 240, height: 280 };
 const LIST_HEIGHT = 100;
+const ONE_LINE_CAPTION_MIN_WIDTH = 140;
 
 const t = i18n.getFixedT(null, 'widgets', 'content');
 
@@ -47,6 +48,9 @@ export function MapWidget({ context, front, size }: MapWidgetProps): ReactNode {
   const summary = summarizeCount(context, count);
   // Stale data cannot show that a front was quiet.
   const countText = count === 0 && notice ? t('unknownCount') : String(count);
+  const caption = [t('window'), drawTime].join(
+    size.width >= ONE_LINE_CAPTION_MIN_WIDTH ? ' · ' : '\n',
+  );
   const hasList =
     count > 0 && size.width >= MIN_SIZE_WITH_LIST.width && size.height >= MIN_SIZE_WITH_LIST.height;
   const mapSize = { width: size.width, height: size.height - (hasList ? LIST_HEIGHT : 0) };
@@ -64,8 +68,8 @@ export function MapWidget({ context, front, size }: MapWidgetProps): ReactNode {
             <WidgetText variant="heading" text={front.name} maxLines={2} />
           </FlexWidget>
           <WidgetText variant="count" text={countText} />
-          <WidgetText variant="caption" text={`${t('window')} · ${drawTime}`} maxLines={2} />
-          {notice !== null && <WidgetText variant="notice" text={notice} maxLines={2} />}
+          <WidgetText variant="caption" text={caption} maxLines={2} />
+          {notice !== null && <WidgetText variant="notice" text={notice} maxLines={3} />}
         </FlexWidget>
       </OverlapWidget>
       {hasList && <WidgetEventList events={events} nowMs={context.nowMs} />}

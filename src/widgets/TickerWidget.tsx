@@ -25,7 +25,7 @@ export function TickerWidget({ context }: { context: WidgetContext }): ReactNode
         style={{ justifyContent: 'center', paddingHorizontal: WIDGET_PADDING }}
       >
         <WidgetText variant="title" text={message} maxLines={2} />
-        <WidgetText variant="detail" text={drawTime} />
+        {drawTime !== null && <WidgetText variant="detail" text={drawTime} />}
         {noticeText}
       </WidgetCard>
     );

@@ -99,9 +99,9 @@ export function summarizeCount(context: WidgetContext, eventCount: number): stri
   return isOutdated(context) ? t('needsSync') : t('empty');
 }
 
-/** "as of 09:12": the time from which the bitmap's relative times were counted. */
-export function formatDrawTime({ nowMs, timeZone }: WidgetContext): string {
-  return t('asOf', { time: formatClockTime(nowMs, timeZone) });
+/** "as of 09:12": the time from which the bitmap's relative times count. Null before the first sync. */
+export function formatDrawTime({ snapshot, nowMs, timeZone }: WidgetContext): string | null {
+  return snapshot.response && t('asOf', { time: formatClockTime(nowMs, timeZone) });
 }
 
 export function joinLabels(labels: (string | null)[]): string {

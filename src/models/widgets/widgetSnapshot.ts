@@ -11,7 +11,7 @@ const SNAPSHOT_VERSION = 1;
 /** The front that the iOS widget gallery shows before the user has configured one. */
 const GALLERY_FRONT_ID: FrontId = 'ukraine';
 
-export interface FeedResponse {
+interface FeedResponse {
   body: Feed;
   fetchedAtMs: number;
 }

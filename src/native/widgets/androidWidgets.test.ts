@@ -21,7 +21,7 @@ test('draws each placed widget before it resolves', async () => {
     placedWidgets.filter(({ widgetName }) => widgetName === name),
   );
 
-  await updateAndroidWidgets(buildSnapshot({}));
+  await updateAndroidWidgets(buildSnapshot({}, Date.now()));
 
   const { calls } = (AndroidWidget.drawWidgetById as jest.Mock).mock;
   expect(calls.map(([{ light }, , widgetId]) => [widgetId, listTexts(light)[0]])).toEqual([

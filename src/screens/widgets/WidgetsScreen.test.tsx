@@ -105,6 +105,19 @@ test('reports unreadable storage instead of an empty list', async () => {
   expect(await screen.findByText('Couldn’t read your widgets')).toBeOnTheScreen();
 });
 
+test('fills the previews when a failed first sync is retried', async () => {
+  const device = await createFakeDevice({ events: [buildEvent({ title: 'Ship hit' })] });
+  device.server.failure = 'serverError';
+  await launchOnTab('Settings', device);
+  await pressControl('Widgets');
+  await screen.findByText('Couldn’t load the latest reports');
+
+  device.server.failure = null;
+  await pressControl('Try again');
+
+  expect(await screen.findAllByText('Ship hit')).toHaveLength(2);
+});
+
 test('binds the Android widget whose placeholder was tapped', async () => {
   const { services } = await launchApp(await createFakeDevice());
 

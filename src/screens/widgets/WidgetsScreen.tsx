@@ -3,6 +3,7 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -10,6 +11,7 @@ import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsLinkRow } from '@/components/ui/SettingsRow';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { FRONT_NAMES } from '@/constants/vocabulary';
+import { useFeed } from '@/hooks/useFeed';
 import { usePersistedState } from '@/hooks/usePersistedState';
 import { useServices } from '@/hooks/useServices';
 import { FRONT_IDS } from '@/models/api';
@@ -21,14 +23,22 @@ import { FeedPreview, MapPreviews, TickerPreview } from './WidgetPreviews';
 import { WidgetSection } from './WidgetSection';
 
 export function WidgetsScreen({ navigation }: ScreenProps<'Widgets'>): ReactNode {
-  const { t } = useTranslation(['widgets', 'app']);
+  const { t } = useTranslation(['widgets', 'app', 'feed']);
   const { widgets } = useServices();
   const { status, state: configs, retryLoad } = usePersistedState(widgets.configs);
+  const { feed, hasFailed, refreshFeed } = useFeed();
   const context = useWidgetContext(configs);
 
   return (
     <>
       <ScreenHeader title={t('title')} onBack={navigation.goBack} />
+      {!feed && hasFailed && (
+        <Banner
+          icon={faTriangleExclamation}
+          message={t('feed:failed')}
+          action={{ label: t('app:tryAgain'), onPress: refreshFeed }}
+        />
+      )}
       <ScrollPage>
         {status === 'error' && (
           <StatusMessage
