@@ -28,13 +28,13 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 		which had|has|was|were been? fired|launched; as it|they was|were? attempt(s/ed/ing)|tries|tried|transit(s/ed/ing)|sail(s/ed/ing)
 		as … was|were transiting`},
 	{scopeSentence, `
-		in an? apparent? response|retaliation|revenge|reprisal to|for|against; as a? response|retaliation|revenge
+		in|a an? apparent? response|retaliation|revenge|reprisal to|for|of|over|against; as a? response|retaliation|revenge
 		in a? violation|continuation|breach of; violating; despite; ahead of; as part of; in an? effort|attempt|bid|order to|at
 		bringing|raising|marking|making|prompting|accusing|citing|stating|saying|describing|urging|attributing|contradicting|becoming
 		,|and warning|adding|ending|threatening|calling; triggering|activating|with|triggers air? raid? sirens
 		a|#|several|few? day(s)|hour(s)|week(s)|month(s)|shortly|just after|before; since; aimed at|to; aiming; intending
 		for the first|second|third|fourth|fifth|# time in #|a|over|days|weeks|months|years
-		to avoid|prevent|deter|counter|protect|defend; , with # missiles … since
+		to avoid|prevent|foil|thwart|deter|counter|protect|defend; , with # missiles … since
 		in one? of? the|its|their largest|deadliest|heaviest|biggest|worst|first|most|deepest`},
 	{scopeAfterAction, `after; following; as; amid; amidst; before; where; although; though; due to; because`},
 	{scopeOtherClause, `

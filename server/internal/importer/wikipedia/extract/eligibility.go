@@ -13,7 +13,7 @@ var (
 		investigation points|finds|shows; is|are reviewing; previously hit|struck|damaged
 		say(s) that? the strike(s)|airstrike(s)|attack(s) targeted|was|were|hit
 		yesterday; recent; day before; previous day|week|month; day(s)|week(s)|month(s)|year(s) ago|earlier|prior
-		last|this week|month|year|weekend; last spring|summer|autumn|winter; over|on|during the? weekend
+		last|this week|month|year|weekend; last night|spring|summer|autumn|winter; over|on|during the? weekend
 		past|last #|few|several? days|week(s)|month(s)|year(s); past 72|96 hours; in|over # days|weeks|months|years
 		during the conflict|war; in|during 2022|2023|2024|2025|2026|2027|2028|2029
 		in|on|during|between|from|last early|late|mid? #? ` + monthNames)

@@ -33,6 +33,7 @@ func TestBuildEventSkipsThreatsAndPlans(t *testing.T) {
 		{"foiled plot", "Ukraine foils a bomb attack in [[Kyiv]]."},
 		{"relative clause", "Iran advertises missiles that hit [[Haifa]]."},
 		{"sirens", "Air raid sirens sound in [[Kyiv]]."},
+		{"decision", "Iran says it has settled on an answer to the strike on [[Damascus]], which killed two."},
 		{"simulation", "Israeli jets simulate strikes on [[Beirut]]."},
 	} {
 		t.Run(test.name, func(t *testing.T) {

@@ -98,3 +98,7 @@ func TestListLocationTitlesOmitsCountriesAndActors(t *testing.T) {
 func TestListLocationTitlesIsEmptyForSkippedItem(t *testing.T) {
 	assert.Empty(t, extract.ListLocationTitles(parseItem(t, "Israel threatens to strike [[Sidon]].")))
 }
+
+func TestImpactIsNotAtCauseOfRetaliation(t *testing.T) {
+	assert.Nil(t, requireEvent(t, "Israel strikes Iran in retaliation of an attack on [[Haifa]].").Impact)
+}

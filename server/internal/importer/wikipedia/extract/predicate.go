@@ -20,7 +20,7 @@ var (
 	patientVerbs = newPhraseSet(`
 		die(s); explode(s/d); hit(s)|struck a|#? naval|sea mine(s); crash(es/ed); catch(es); caught; take(s) on water; come(s)|came under; suffer(s)
 		sink(s)|sunk|sank in|off|near|after|following|,`)
-	relativePronouns   = newPhraseSet(`that`)
+	relativePronouns   = newPhraseSet(`that|which`)
 	infinitiveMarkers  = newPhraseSet(`to`)
 	factualInfinitives = newPhraseSet(`continue(s)|begin(s) to; uses|used … to`)
 
@@ -52,7 +52,7 @@ func findPredicate(lead tokenList) (predicate, bool) {
 		}
 		verb, ok := verbs.matchAt(lead, index)
 		switch {
-		case !ok && isUnlistedVerb(lead, index):
+		case !ok && (isUnlistedVerb(lead, index) || isUnlistedPerfect(lead, index)):
 			return findReportedAction(lead[:index], subjectStart, false)
 		case !ok, isNoun(lead, verb), verb.value.isPhysical() && index > subjectStart && relativePronouns.endsAt(lead, index):
 			continue
@@ -132,4 +132,11 @@ func isUnlistedVerb(lead tokenList, index int) bool {
 	word := lead[index].word
 	return index > 0 && len(word) > 1 && determiners.startsAt(lead, index+1) && !linkingWords.startsAt(lead, index) &&
 		!strings.HasSuffix(word, "ing") && !strings.HasSuffix(word, "ly") && !lead[index].isNumber
+}
+
+var perfectAuxiliaries = newPhraseSet(`has|have`)
+
+// isUnlistedPerfect detects "has decided", but passes over the first verb of "has detected and intercepted".
+func isUnlistedPerfect(lead tokenList, index int) bool {
+	return perfectAuxiliaries.endsAt(lead, index) && strings.HasSuffix(lead[index].word, "ed") && lead.getToken(index+1).word != "and"
 }
