@@ -31,19 +31,23 @@ export class SceneState {
   private modelsById = new Map<string | null, EventModel>();
   private fronts = summarizeFronts([]);
   private playback: Playback | null = null;
-  private timeline = buildReplayTimeline([]);
+  private dayTimeline = buildReplayTimeline([]);
+  private timeline = this.dayTimeline;
 
   setEvents(events: ReportedEvent[]): void {
     this.events = events;
     this.fronts = summarizeFronts(events);
-    this.models = buildReplayTimeline(events).entries.map(buildEventModel);
+    this.dayTimeline = buildReplayTimeline(events);
+    this.models = this.dayTimeline.entries.map(buildEventModel);
     this.modelsById = new Map(this.models.map((model) => [model.event.id, model]));
     this.setPlayback(this.playback);
   }
 
   setPlayback(playback: Playback | null): void {
     this.playback = playback;
-    this.timeline = buildReplayTimeline(playback ? this.events : [], playback?.eventId);
+    this.timeline = playback?.eventId
+      ? buildReplayTimeline(this.events, playback.eventId)
+      : this.dayTimeline;
   }
 
   /** nowMs is a Date.now() value, the clock that the globe shares with its host. */

@@ -51,13 +51,11 @@ export class GlobeCamera {
   }
 
   updateViewport(changes: Partial<Viewport>): void {
-    const { pose, viewport: previous } = this.view;
-    const viewport = { ...previous, ...changes };
-    const anchor = {
-      x: (pose.anchor.x * viewport.width) / previous.width,
-      y: (pose.anchor.y * viewport.height) / previous.height,
-    };
-    this.view = new GlobeView({ ...pose, anchor }, viewport);
+    const viewport = { ...this.view.viewport, ...changes };
+    this.view = resizeView(this.view, viewport);
+    if (this.motion?.type === 'flight') {
+      this.motion.destination = resizeView(this.motion.destination, viewport);
+    }
   }
 
   setPose(pose: CameraPose): void {
@@ -96,8 +94,12 @@ export class GlobeCamera {
 
   private advanceFlight(flight: Flight, nowMs: number): void {
     const progress = (nowMs - flight.startMs) / flight.durationMs;
-    if (progress >= 1) this.setPose(flight.destination.pose);
-    else this.view = this.createView(flight.getPose(MathUtils.smoothstep(progress, 0, 1)));
+    if (progress < 1) {
+      this.view = this.createView(flight.getPose(MathUtils.smoothstep(progress, 0, 1)));
+    } else {
+      this.motion = null;
+      this.view = flight.destination;
+    }
   }
 
   private advanceInertia({ velocity: { x, y }, updatedAtMs }: Inertia, nowMs: number): void {
@@ -111,4 +113,12 @@ export class GlobeCamera {
   private createView(pose: CameraPose): GlobeView {
     return new GlobeView(pose, this.view.viewport);
   }
+}
+
+function resizeView({ pose, viewport: previous }: GlobeView, viewport: Viewport): GlobeView {
+  const anchor = {
+    x: (pose.anchor.x * viewport.width) / previous.width,
+    y: (pose.anchor.y * viewport.height) / previous.height,
+  };
+  return new GlobeView({ ...pose, anchor }, viewport);
 }

@@ -1,4 +1,4 @@
-import { createBox } from '@/models/map/mercator';
+import { type Box, createBox } from '@/models/map/mercator';
 
 import type { GlobeView } from '../camera/GlobeView';
 import { isUncovered } from '../camera/viewport';
@@ -8,7 +8,7 @@ import { describeTarget, getTargetBox } from './tapTargets';
 /** Keeps a transparent button over each marker, for keyboards, screen readers and press feedback. */
 export class TargetButtons {
   readonly element = document.createElement('div');
-  private targetsByButton = new Map<EventTarget | null, TapTarget>();
+  private readonly targetsByButton = new Map<EventTarget | null, TapTarget>();
   private shownTargets: TapTarget[] = [];
 
   constructor() {
@@ -25,34 +25,51 @@ export class TargetButtons {
     if (this.element.ariaBusy !== String(isBusy)) this.element.ariaBusy = String(isBusy);
   }
 
+  /** Reuses the button of each target that remains, so that it keeps its focus and pressed state. */
   setTargets(targets: TapTarget[], view: GlobeView): void {
     if (targets[0] === this.shownTargets[0] && targets.length === this.shownTargets.length) return;
     this.shownTargets = targets;
-    const focusedTarget = this.getTarget(document.activeElement);
-    const entries = targets
-      .filter(({ symbol }) =>
-        isUncovered(createBox(getSymbolCenter(symbol, view), 0), view.viewport),
-      )
-      .map((target) => [createButton(target, view), target] as const);
-    const buttons = entries.map(([button]) => button);
-    this.targetsByButton = new Map(entries);
-    this.element.replaceChildren(...buttons);
+    const hadFocus = this.element.contains(document.activeElement);
+    const unusedButtons = new Set(this.element.querySelectorAll('button'));
+    this.targetsByButton.clear();
 
-    if (!focusedTarget) return;
-    const successor = buttons.find((button) => button.ariaLabel === describeTarget(focusedTarget));
-    (successor ?? this.element.parentElement)?.focus({ preventScroll: true });
+    const buttons = targets
+      .filter((target) => isTargetUncovered(target, view))
+      .map((target) => {
+        const name = describeTarget(target);
+        const button = [...unusedButtons].find(({ title }) => title === name) ?? createButton(name);
+        unusedButtons.delete(button);
+        setButtonBox(button, getTargetBox(target, view));
+        this.targetsByButton.set(button, target);
+        return button;
+      });
+
+    unusedButtons.forEach((button) => button.remove());
+    buttons.forEach((button, index) => {
+      const child = this.element.children.item(index);
+      if (child !== button) this.element.insertBefore(button, child);
+    });
+    if (hadFocus && !this.element.contains(document.activeElement)) {
+      this.element.parentElement?.focus();
+    }
   }
 }
 
-function createButton(target: TapTarget, view: GlobeView): HTMLButtonElement {
-  const { minX, minY, maxX, maxY } = getTargetBox(target, view);
+function isTargetUncovered({ symbol }: TapTarget, view: GlobeView): boolean {
+  return isUncovered(createBox(getSymbolCenter(symbol, view), 0), view.viewport);
+}
+
+function createButton(name: string): HTMLButtonElement {
   const button = document.createElement('button');
   button.type = 'button';
-  button.title = describeTarget(target);
-  button.ariaLabel = button.title;
-  button.style.left = `${minX}px`;
-  button.style.top = `${minY}px`;
-  button.style.width = `${maxX - minX}px`;
-  button.style.height = `${maxY - minY}px`;
+  button.title = name;
+  button.ariaLabel = name;
   return button;
+}
+
+function setButtonBox({ style }: HTMLButtonElement, { minX, minY, maxX, maxY }: Box): void {
+  style.left = `${minX}px`;
+  style.top = `${minY}px`;
+  style.width = `${maxX - minX}px`;
+  style.height = `${maxY - minY}px`;
 }

@@ -31,42 +31,38 @@ interface RendererOptions {
 /** Owns the canvas and draws the layers. The constructor throws when WebGL 2 is unavailable. */
 export class GlobeRenderer {
   layout: SymbolLayout | null = null;
-  private readonly renderer = new WebGLRenderer({ depth: false });
   private readonly uniforms = new SharedUniforms();
-  private readonly atlas = new SymbolAtlas(this.renderer);
   private readonly events = new EventLayer(this.uniforms);
-  private readonly symbols = new SymbolLayer(this.uniforms, this.atlas);
-  private readonly projectile = new ProjectileLayer(this.uniforms, this.atlas);
   private readonly layoutScheduler = new LayoutScheduler();
   private readonly scene = new Scene();
   /** three.js requires a camera, but the shaders take their projection from the uniforms. */
   private readonly identityCamera = new Camera();
   private readonly basemap: BasemapLayer;
+  private readonly renderer: WebGLRenderer;
+  private readonly atlas: SymbolAtlas;
+  private readonly symbols: SymbolLayer;
+  private readonly projectile: ProjectileLayer;
   private drawnView: GlobeView | null = null;
   private areFontsLoaded = false;
 
   constructor(private readonly options: RendererOptions) {
     const { signal, onFailure } = options;
+    // The basemap comes first, so that its worker loads while the context is created.
     this.basemap = new BasemapLayer(this.uniforms, options);
+    this.renderer = new WebGLRenderer({ depth: false });
+    this.atlas = new SymbolAtlas(this.renderer);
+    this.symbols = new SymbolLayer(this.uniforms, this.atlas);
+    this.projectile = new ProjectileLayer(this.uniforms, this.atlas);
+
     this.scene.matrixWorldAutoUpdate = false;
-    this.scene.add(
-      this.basemap.group,
-      createAtmosphereMesh(this.uniforms),
-      this.events.group,
-      this.symbols.mesh,
-      this.projectile.mesh,
-    );
+    this.scene.add(this.basemap.group, createAtmosphereMesh(this.uniforms));
+    this.renderer.debug.checkShaderErrors = import.meta.env.DEV;
     this.renderer.sortObjects = false;
     this.renderer.setClearColor(mapColors.ocean);
     this.renderer.compile(this.scene, this.identityCamera);
+    this.renderer.getContext().flush();
 
-    const redrawSymbols = (): void => this.redrawSymbols();
-    watchContextLoss(this.canvas, { signal, onRestore: redrawSymbols, onFailure });
-    void loadFonts().then(() => {
-      this.areFontsLoaded = true;
-      document.fonts.addEventListener('loadingdone', redrawSymbols, { signal });
-      options.onChange();
-    });
+    watchContextLoss(this.canvas, { signal, onRestore: () => this.redrawSymbols(), onFailure });
     signal.addEventListener('abort', () => {
       this.renderer.dispose();
       this.renderer.forceContextLoss();
@@ -82,17 +78,20 @@ export class GlobeRenderer {
   }
 
   /** Draws one frame, and returns whether a transition needs another. */
-  drawFrame(frame: SceneFrame, { view, destination }: GlobeCamera, nowMs: number): boolean {
+  drawFrame(frame: SceneFrame, camera: GlobeCamera, nowMs: number): boolean {
+    const { view, destination } = camera;
+    const isFirstFrame = this.drawnView === null;
     const hasViewChanged = view !== this.drawnView;
     this.resizeCanvas(view.viewport);
     this.drawnView = view;
     this.uniforms.setView(view);
     this.basemap.setView(view, destination);
     this.events.applyFrame(frame, nowMs);
-    if (this.areFontsLoaded) this.updateLayout(frame, view, nowMs);
+    if (this.areFontsLoaded) this.updateLayout(frame, camera, nowMs);
     this.symbols.advanceAnimation(nowMs, hasViewChanged);
     this.projectile.applyFrame(frame);
     this.renderer.render(this.scene, this.identityCamera);
+    if (isFirstFrame) void this.addEventLayers();
     return (
       hasViewChanged ||
       this.layoutScheduler.isPending ||
@@ -101,12 +100,21 @@ export class GlobeRenderer {
     );
   }
 
-  private updateLayout(frame: SceneFrame, view: GlobeView, nowMs: number): void {
-    const input = { frame, view, mapLabels: this.basemap.labels };
-    const layout = this.layoutScheduler.updateLayout(input, nowMs);
+  /** The first frame waits for neither the shaders of these layers nor their fonts. */
+  private async addEventLayers(): Promise<void> {
+    const { signal, onChange } = this.options;
+    this.scene.add(this.events.group, this.symbols.mesh, this.projectile.mesh);
+    await loadFonts();
+    this.areFontsLoaded = true;
+    document.fonts.addEventListener('loadingdone', () => this.redrawSymbols(), { signal });
+    onChange();
+  }
+
+  private updateLayout(frame: SceneFrame, camera: GlobeCamera, nowMs: number): void {
+    const layout = this.layoutScheduler.updateLayout(frame, camera, this.basemap.labels, nowMs);
     if (!layout) return;
     this.layout = layout;
-    this.symbols.setSymbols(layout.symbols, nowMs);
+    this.symbols.setSymbols(layout.symbols);
   }
 
   private resizeCanvas({ width, height }: ScreenSize): void {

@@ -45,9 +45,8 @@ export function createMesh(
   return mesh;
 }
 
-/** Frees the previous geometry's buffers, and hides mesh while geometry is empty. */
+/** Frees the previous geometry's buffers. An empty mesh stays visible, which compiles its shaders early. */
 export function replaceGeometry(mesh: ShaderMesh, geometry: BufferGeometry): void {
   mesh.geometry.dispose();
   mesh.geometry = geometry;
-  mesh.visible = geometry.hasAttribute('position');
 }

@@ -1,16 +1,21 @@
 import type { MapLabel } from '../basemap/tileData';
+import type { GlobeCamera } from '../camera/GlobeCamera';
 import type { GlobeView } from '../camera/GlobeView';
+import { convertToVector } from '../camera/sphere';
 import type { SceneFrame } from '../SceneState';
-import { layOutSymbols } from './layOutSymbols';
+import { layOutMarkers, layOutSymbols } from './layOutSymbols';
 import type { SymbolLayout } from './SymbolLayout';
 
 /** Between layouts the GPU keeps each symbol on its position, so only collisions go stale. */
-const LAYOUT_INTERVAL_MS = 250;
+const LAYOUT_INTERVAL_MS = 300;
+const MAX_NEARBY_SCALE_RATIO = 2.6;
+const MAX_NEARBY_DISTANCE_PX = 200;
 
 interface LayoutInput {
   frame: SceneFrame;
   view: GlobeView;
-  mapLabels: MapLabel[];
+  /** Null in the middle of a flight, where labels would pass too fast to read. */
+  mapLabels: MapLabel[] | null;
 }
 
 /** Lays symbols out at once when the events change, and at intervals while the view does. */
@@ -25,24 +30,43 @@ export class LayoutScheduler {
   }
 
   /** Returns a new layout, or null when none is due. */
-  updateLayout(input: LayoutInput, nowMs: number): SymbolLayout | null {
-    const { frame, view, mapLabels } = input;
+  updateLayout(
+    frame: SceneFrame,
+    camera: GlobeCamera,
+    mapLabels: MapLabel[],
+    nowMs: number,
+  ): SymbolLayout | null {
+    const input = areViewsNearby(camera.view, camera.destination)
+      ? { frame, view: camera.destination, mapLabels }
+      : { frame, view: camera.view, mapLabels: null };
     const previous = this.laidOutInput;
-    if (previous && hasSameEvents(frame, previous.frame)) {
-      this.isPending = view !== previous.view || mapLabels !== previous.mapLabels;
+    if (previous && hasSameContent(input, previous)) {
+      this.isPending = input.view !== previous.view || input.mapLabels !== previous.mapLabels;
       if (!this.isPending || nowMs - this.laidOutAtMs < LAYOUT_INTERVAL_MS) return null;
     }
     this.isPending = false;
     this.laidOutInput = input;
     this.laidOutAtMs = nowMs;
-    return layOutSymbols(frame, view, mapLabels);
+    return input.mapLabels
+      ? layOutSymbols(frame, input.view, input.mapLabels)
+      : layOutMarkers(frame, input.view);
   }
 }
 
-function hasSameEvents(frame: SceneFrame, other: SceneFrame): boolean {
+function areViewsNearby(view: GlobeView, other: GlobeView): boolean {
+  const minScale = Math.min(view.scale, other.scale);
+  const distance = convertToVector(view.pose).distanceTo(convertToVector(other.pose));
   return (
-    frame.models === other.models &&
-    frame.focus === other.focus &&
-    frame.shownCount === other.shownCount
+    Math.max(view.scale, other.scale) < MAX_NEARBY_SCALE_RATIO * minScale &&
+    distance * minScale < MAX_NEARBY_DISTANCE_PX
+  );
+}
+
+function hasSameContent({ frame, mapLabels }: LayoutInput, other: LayoutInput): boolean {
+  return (
+    frame.models === other.frame.models &&
+    frame.focus === other.frame.focus &&
+    frame.shownCount === other.frame.shownCount &&
+    Boolean(mapLabels) === Boolean(other.mapLabels)
   );
 }

@@ -34,7 +34,7 @@ export class ProjectileLayer {
   applyFrame({ focus, focusTimeMs }: SceneFrame): void {
     const sample = focus && sampleTrajectory(focus.path, focusTimeMs);
     const entry = sample && this.atlas.getEntry(createProjectileImage(focus.event.kind));
-    this.mesh.visible = Boolean(entry);
+    this.mesh.geometry.setDrawRange(0, entry ? Infinity : 0);
     if (!entry) return;
     this.uniforms.uPosition.value = sample.position;
     this.uniforms.uDirection.value = sample.direction;

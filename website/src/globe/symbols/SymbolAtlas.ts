@@ -40,9 +40,13 @@ export class SymbolAtlas {
     this.texture.needsUpdate = true;
   }
 
+  hasImage(image: SymbolImage): boolean {
+    return this.entries.has(image.key);
+  }
+
   /** Returns the entry of image, which is added if new, or undefined when the atlas is full. */
   getEntry(image: SymbolImage): AtlasEntry | undefined {
-    if (!this.entries.has(image.key)) this.addImage(image);
+    if (!this.hasImage(image)) this.addImage(image);
     return this.entries.get(image.key);
   }
 

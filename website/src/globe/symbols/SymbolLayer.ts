@@ -16,12 +16,15 @@ interface Fade {
 }
 
 const FADE_DURATION_MS = 220;
+/** Spreads the rasterizing of a screen of labels over several frames. */
+const MAX_NEW_IMAGES_PER_FRAME = 14;
 
 /** Draws all markers and labels in one call, and fades each in and out as layouts change. */
 export class SymbolLayer {
   readonly mesh: ShaderMesh;
   private readonly uFadeProgress = { value: 1 };
   private readonly uPixelSnapping = { value: 1 };
+  private pendingSymbols: MapSymbol[] | null = null;
   private fades = new Map<string, Fade>();
   private fadeStartMs = -Infinity;
   private drawnFocusTimeMs = COMPLETED_TIME_MS;
@@ -41,10 +44,33 @@ export class SymbolLayer {
   }
 
   get isAnimating(): boolean {
-    return this.uFadeProgress.value < 1;
+    return this.uFadeProgress.value < 1 || this.pendingSymbols !== null;
   }
 
-  setSymbols(symbols: MapSymbol[], nowMs: number): void {
+  setSymbols(symbols: MapSymbol[]): void {
+    this.pendingSymbols = symbols;
+  }
+
+  advanceAnimation(nowMs: number, isCameraMoving: boolean): void {
+    if (this.pendingSymbols) {
+      const readySymbols = this.limitNewImages(this.pendingSymbols);
+      if (readySymbols.length === this.pendingSymbols.length) this.pendingSymbols = null;
+      this.startFades(readySymbols, nowMs);
+    }
+    this.uFadeProgress.value = this.getFadeProgress(nowMs);
+    this.uPixelSnapping.value = isCameraMoving ? 0 : 1;
+    this.drawnFocusTimeMs = this.uniforms.uFocusTimeMs.value;
+  }
+
+  private limitNewImages(symbols: MapSymbol[]): MapSymbol[] {
+    let newImageCount = 0;
+    return symbols.filter((symbol) => {
+      const isNew = !this.atlas.hasImage(symbol.image) && !this.fades.has(getSymbolKey(symbol));
+      return !isNew || ++newImageCount <= MAX_NEW_IMAGES_PER_FRAME;
+    });
+  }
+
+  private startFades(symbols: MapSymbol[], nowMs: number): void {
     const fades = this.createFadeOuts(nowMs);
     for (const symbol of symbols) {
       const key = getSymbolKey(symbol);
@@ -59,12 +85,6 @@ export class SymbolLayer {
     const isAtlasFull = fadeList.some(({ symbol }) => !this.atlas.getEntry(symbol.image));
     if (isAtlasFull) this.atlas.clearEntries();
     replaceGeometry(this.mesh, buildSymbolGeometry(fadeList, this.atlas));
-  }
-
-  advanceAnimation(nowMs: number, isCameraMoving: boolean): void {
-    this.uFadeProgress.value = this.getFadeProgress(nowMs);
-    this.uPixelSnapping.value = isCameraMoving ? 0 : 1;
-    this.drawnFocusTimeMs = this.uniforms.uFocusTimeMs.value;
   }
 
   private getFadeProgress(nowMs: number): number {

@@ -10,6 +10,12 @@ import { SymbolLayout } from './SymbolLayout';
 /** Labels avoid flight paths only up to this many, since more would leave no space for any. */
 const MAX_AVOIDED_PATH_COUNT = 8;
 
+export function layOutMarkers(frame: SceneFrame, view: GlobeView): SymbolLayout {
+  const layout = new SymbolLayout(view);
+  placeMarkers(layout, frame);
+  return layout;
+}
+
 /** Places every marker and label, the most important first. */
 export function layOutSymbols(
   frame: SceneFrame,

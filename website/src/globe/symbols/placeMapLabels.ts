@@ -22,6 +22,8 @@ const DOT_GAP_PX = 5;
 const MAX_LINE_LENGTH = 20;
 const LABEL_MARGIN_PX = 11;
 const MIN_FACING = 0.3;
+/** From orbit, a label near the horizon would extend into space. */
+const MIN_ORBIT_FACING = 0.5;
 const SCREEN_AREA_PER_LABEL_PX = 9000;
 const MAX_LABEL_COUNT = 90;
 /** A town this close to an estimated position would read as its name. */
@@ -37,12 +39,13 @@ interface Circle extends Point {
 export function placeMapLabels(layout: SymbolLayout, labels: MapLabel[]): void {
   const { view } = layout;
   const estimatedAreas = listEstimatedAreas(layout);
+  const minFacing = view.isOrbit ? MIN_ORBIT_FACING : MIN_FACING;
   const screenArea = view.viewport.width * view.viewport.height;
   let remainingCount = Math.min(MAX_LABEL_COUNT, screenArea / SCREEN_AREA_PER_LABEL_PX);
 
   for (const label of labels) {
     if (remainingCount <= 0) return;
-    const point = layout.projectVisiblePoint(label.position, MIN_FACING);
+    const point = layout.projectVisiblePoint(label.position, minFacing);
     if (!point || label.minZoom > view.getZoomAt(label.position)) continue;
     if (layout.locationNames.has(label.name)) continue;
     const isSettlement = label.kind === 'city' || label.kind === 'town';

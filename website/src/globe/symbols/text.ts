@@ -18,7 +18,7 @@ export interface TextLine extends TextStyle {
 export const HALO_COLOR = 'rgba(19, 22, 25, 0.78)';
 export const HALO_WIDTH_PX = 1.5;
 
-const measuringContext = createCanvasContext();
+let measuringContext: CanvasRenderingContext2D | undefined;
 const textWidths = new LRUCache<string, number>({ max: 2000 });
 
 export function createCanvasContext(): CanvasRenderingContext2D {
@@ -50,6 +50,7 @@ function splitIntoRuns({ text, letterSpacingPx }: TextLine): string[] {
 function measureRun(run: string, font: string): number {
   let width = textWidths.get(font + run);
   if (width === undefined) {
+    measuringContext ??= createCanvasContext();
     measuringContext.font = font;
     width = measuringContext.measureText(run).width;
     textWidths.set(font + run, width);
