@@ -15,7 +15,7 @@ import {
 import type { LabelFeature } from './areaLabels';
 import type { LayerSources } from './layers';
 
-export interface TileContent {
+interface TileContent {
   layers: Partial<LayerSources>;
   /** Sorted by rank. */
   labels: LabelFeature[];

@@ -32,7 +32,7 @@ export const LINES_ABOVE_WATER: BasemapLineStyle[] = [
   },
 ];
 
-/** Lines grow from half their width at the first zoom to their full width at the second. */
+/** Line widths are multiplied by a scale that is interpolated between these zooms. */
 export const LINE_WIDTH_RAMP = { zooms: [1, 5], scales: [0.45, 1] } as const;
 
 export const FLIGHT_PATH_STYLE = { width: 1.8, dashPattern: [4, 4] };

@@ -4,7 +4,7 @@ import { estimateTextWidth, LABEL_HEIGHT, type LabelKind } from './labelStyles';
 import { type Box, containsBox, createBox, getEnclosingBox, type Point } from './mercator';
 import { projectToScreen, type Viewport } from './viewport';
 
-export interface LabelRequest {
+interface LabelRequest {
   text: string;
   kind: LabelKind;
   worldPoint: Point;

@@ -16,7 +16,7 @@ import { type Box, getEnclosingBox, type Point } from './mercator';
 import { getParentTile, getTileKey, listTiles, type TileId } from './tileGrid';
 
 /** A line or a polygon ring on the world square. */
-export interface Outline {
+interface Outline {
   points: Point[];
   box: Box;
 }

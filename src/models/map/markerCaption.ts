@@ -4,7 +4,7 @@ import type { MapMarker } from './markerLayout';
 import { unprojectFromWorld } from './mercator';
 
 const ESTIMATED_LAUNCH_CAPTION = 'Estimated launch';
-const MAX_CAPTION_LENGTH = 32;
+const MAX_CAPTION_LENGTH = 36;
 /** An exact position within this distance of a town's centre is in that town. */
 const TOWN_RADIUS_KM = 4;
 

@@ -1,5 +1,5 @@
 import { buildEvent } from '@test/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { ReportedEvent } from '../api';
 import type { PlacedLabel } from './LabelPlacer';

@@ -10,7 +10,7 @@ import {
   type MapMarker,
   MARKER_SIZE,
 } from './markerLayout';
-import { containsBox, createBox } from './mercator';
+import { containsBox, createBox, getEnclosingBox, getWorldSize } from './mercator';
 import { getMarkerCaption } from './markerCaption';
 import type { SceneFocus } from './sceneFocus';
 import { getUncoveredBox, getWorldBox, type Viewport } from './viewport';
@@ -22,7 +22,7 @@ export type SceneMarker = MapMarker & {
   caption: PlacedLabel | null;
 };
 
-export interface SceneLayout {
+interface SceneLayout {
   /** Most important first. */
   markers: SceneMarker[];
   labels: PlacedLabel[];
@@ -43,27 +43,20 @@ export function layOutScene(
   viewport: Viewport,
   insets: ViewInsets,
 ): SceneLayout {
-  const arcs = focus.events.flatMap((event) => buildFlightArc(event) ?? []);
-  const focusedArc = arcs.find((arc) => arc.eventId === focus.focusedEvent?.id) ?? null;
+  const focusedArc = focus.focusedEvent && buildFlightArc(focus.focusedEvent);
+  const otherArcs = listOtherArcs(focus, viewport.zoom);
   const markers = listSceneMarkers(focus, viewport);
 
   const screenBox = getUncoveredBox(viewport, insets);
   const placer = new LabelPlacer(viewport, screenBox);
-  for (const arc of arcs) placer.addLineObstacle(arc.points);
+  if (focusedArc) placer.addLineObstacle(focusedArc.points);
+  for (const arc of otherArcs) placer.addLineObstacle(arc.points);
   for (const marker of markers) placer.addSquareObstacle(marker.worldPoint, getMarkerSize(marker));
 
   const basemapLabels = listBasemapLabels(viewport);
   const towns = basemapLabels.filter((label) => hasTownDot(label.kind));
-  for (const marker of markers.filter((marker) => needsCaption(marker, focus))) {
-    const text = getMarkerCaption(marker, towns);
-    if (text === undefined) continue;
-    const gap = getMarkerSize(marker) / 2 + CAPTION_GAP;
-    marker.caption = placer.placeLabel({
-      text,
-      kind: 'caption',
-      worldPoint: marker.worldPoint,
-      gap,
-    });
+  for (const marker of markers) {
+    if (needsCaption(marker, focus)) marker.caption = placeCaption(placer, marker, towns);
   }
 
   // A town's name beside an area ring would read as the name of the estimated position.
@@ -78,7 +71,18 @@ export function layOutScene(
     basemapLabels.filter((label) => !captions.has(label.name)),
     screenArea / AREA_PER_LABEL,
   );
-  return { markers, labels, focusedArc, otherArcs: arcs.filter((arc) => arc !== focusedArc) };
+  return { markers, labels, focusedArc, otherArcs };
+}
+
+/** Omits the flights that are too short at zoom to show their launch marker. */
+function listOtherArcs({ events, focusedEvent }: SceneFocus, zoom: number): FlightArc[] {
+  return events
+    .filter((event) => event !== focusedEvent)
+    .flatMap((event) => buildFlightArc(event) ?? [])
+    .filter((arc) => {
+      const { minX, minY, maxX, maxY } = getEnclosingBox(arc.points);
+      return Math.max(maxX - minX, maxY - minY) * getWorldSize(zoom) > MARKER_SIZE;
+    });
 }
 
 function listSceneMarkers(focus: SceneFocus, viewport: Viewport): SceneMarker[] {
@@ -104,6 +108,17 @@ function getMarkerSize(marker: SceneMarker): number {
 function needsCaption({ event, events, isPrimary }: SceneMarker, focus: SceneFocus): boolean {
   if (focus.focusedEvent) return event === focus.focusedEvent;
   return isPrimary && events.every(({ locationName }) => locationName === event.locationName);
+}
+
+function placeCaption(
+  placer: LabelPlacer,
+  marker: SceneMarker,
+  towns: BasemapLabel[],
+): PlacedLabel | null {
+  const text = getMarkerCaption(marker, towns);
+  if (text === undefined) return null;
+  const gap = getMarkerSize(marker) / 2 + CAPTION_GAP;
+  return placer.placeLabel({ text, kind: 'caption', worldPoint: marker.worldPoint, gap });
 }
 
 /** Returns the labels inside viewport that its zoom shows, most important first. */

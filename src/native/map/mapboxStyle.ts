@@ -74,14 +74,13 @@ function buildAreaSources(area: BasemapArea, apiBaseUrl: string): MapboxStyle['s
     minzoom: area.minZoom,
     maxzoom: area.maxZoom,
   };
-  const hillshadeZoom = Math.min(area.maxZoom, HILLSHADE_MAX_ZOOM);
   const hillshadeSource = {
     type: 'raster',
     tiles: [apiBaseUrl + HILLSHADE_TILE_PATH],
     tileSize: HILLSHADE_TILE_SIZE,
     bounds: area.bounds,
-    minzoom: hillshadeZoom,
-    maxzoom: hillshadeZoom,
+    minzoom: Math.min(area.minZoom, HILLSHADE_MAX_ZOOM),
+    maxzoom: Math.min(area.maxZoom, HILLSHADE_MAX_ZOOM),
   };
   return { [area.id]: vectorSource, [getHillshadeSourceId(area)]: hillshadeSource };
 }

@@ -40,8 +40,10 @@ export const Basemap = memo(function Basemap(viewport: Viewport): ReactNode {
   }
 
   return (
-    <View aria-hidden style={[styles.land, { width, height }]}>
-      <Relief viewport={viewport} />
+    <View aria-hidden style={{ width, height }}>
+      <View style={styles.land}>
+        <Relief viewport={viewport} />
+      </View>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path
           d={buildOutlinePath(viewport, 'urban')}
@@ -58,5 +60,6 @@ export const Basemap = memo(function Basemap(viewport: Viewport): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  land: { overflow: 'hidden', backgroundColor: mapColors.land, pointerEvents: 'none' },
+  // The margin keeps the land colour from showing through the antialiased edge of the sea.
+  land: { flex: 1, margin: 0.5, overflow: 'hidden', backgroundColor: mapColors.land },
 });

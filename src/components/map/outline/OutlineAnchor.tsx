@@ -7,7 +7,7 @@ import { projectToScreen } from '@/models/map/viewport';
 import type { AnchorProps } from '../overlay/mapRenderer';
 import { useMapViewports } from './useMapCamera';
 
-/** Anchors converge as the camera zooms out from the zoom of their layout, so they fade out. */
+/** Labels converge as the camera zooms out from the zoom of their layout, so they fade out. */
 const OPACITY_RAMP = { zoomDifferences: [-1.2, -0.3], opacities: [0, 1] };
 
 /** Keeps a view of constant size over one point of the outline map. */

@@ -32,11 +32,12 @@ export function OutlineArcLayer({ arcs, opacity, flownPoints }: ArcLayerProps): 
   const head = flownPoints?.at(-1);
   return (
     <WorldLayer key={getViewportKey(layerViewport)} viewport={layerViewport}>
-      <Svg width={layerViewport.width} height={layerViewport.height} style={{ opacity }}>
+      <Svg width={layerViewport.width} height={layerViewport.height}>
         {visibleArcs.map((arc) => (
           <Arc
             key={arc.eventId}
             arc={arc}
+            opacity={opacity}
             points={flownPoints ?? arc.points}
             viewport={layerViewport}
           />
@@ -50,11 +51,12 @@ export function OutlineArcLayer({ arcs, opacity, flownPoints }: ArcLayerProps): 
 interface ArcProps {
   arc: FlightArc;
   points: Point[];
+  opacity: number;
   viewport: Viewport;
 }
 
 /** Changes from the launch's colour to the colour of the stage that ends the flight. */
-function Arc({ arc, points, viewport }: ArcProps): ReactNode {
+function Arc({ arc, points, opacity, viewport }: ArcProps): ReactNode {
   const gradientId = useId();
   const screenPoints = arc.points.map((point) => projectToScreen(point, viewport));
   const [start, end] = [screenPoints[0], screenPoints.at(-1)];
@@ -78,6 +80,7 @@ function Arc({ arc, points, viewport }: ArcProps): ReactNode {
         d={formatLinePath(points, viewport)}
         fill="none"
         stroke={`url(#${gradientId})`}
+        strokeOpacity={opacity}
         strokeWidth={FLIGHT_PATH_STYLE.width}
         strokeDasharray={arc.isDashed ? FLIGHT_PATH_STYLE.dashPattern : undefined}
         strokeLinejoin="round"

@@ -21,7 +21,7 @@ import { type DrawnViewport, useDrawnViewport } from '../useDrawnViewport';
  * Drawing SVG takes too long for every frame. The map is drawn for `viewport`, and the UI thread
  * moves and scales that drawing to follow `liveViewport`.
  */
-export interface MapViewports {
+interface MapViewports {
   viewport: Viewport;
   liveViewport: DerivedValue<Viewport>;
 }
