@@ -3,6 +3,8 @@ import { buildEvent } from '@test/builders';
 import { EVENT_KINDS } from './api';
 import { buildReplayTimeline, getReplayClockMs } from './replayTimeline';
 
+const DISTANT_EVENT = buildEvent({ launch: { lat: 51, lon: 36 }, impact: { lat: 50, lon: 30 } });
+
 const buildEventAt = (time: string) =>
   buildEvent({ id: time, occurredAt: `2024-01-15T${time}:00Z` });
 
@@ -13,10 +15,18 @@ test('orders entries by event time', () => {
 });
 
 test.each(EVENT_KINDS)('animates a %s event for 3 to 8 s', (kind) => {
-  const { durationMs } = buildReplayTimeline([buildEvent({ kind })]);
+  const { entries } = buildReplayTimeline([buildEvent({ kind }), { ...DISTANT_EVENT, kind }]);
 
-  expect(durationMs).toBeGreaterThanOrEqual(3000);
-  expect(durationMs).toBeLessThanOrEqual(8000);
+  const durationsMs = entries.map(({ startMs, endMs }) => endMs - startMs);
+  expect(Math.min(...durationsMs)).toBeGreaterThanOrEqual(3000);
+  expect(Math.max(...durationsMs)).toBeLessThanOrEqual(8000);
+});
+
+test('gives the camera longer to reach a distant event', () => {
+  const { entries } = buildReplayTimeline([buildEvent(), buildEvent(), DISTANT_EVENT]);
+
+  const approachesMs = entries.map(({ startMs, stageTimesMs }) => stageTimesMs.launch - startMs);
+  expect(approachesMs).toEqual([1400, 1400, 2400]);
 });
 
 test('plays a 7 minute interval in 7 s', () => {

@@ -1,19 +1,27 @@
 import type { EventKind, ReportedEvent } from './api';
-import { getDistanceKm, getFlightPath, hasCoordinates, type StageType } from './eventGeometry';
+import {
+  getDistanceKm,
+  getEventCoordinates,
+  getFlightPath,
+  hasCoordinates,
+  type StageType,
+} from './eventGeometry';
 import { compareEventTimes } from './feedWindow';
 import { hasReportedTime } from './timeFormat';
 
 export const REPLAY_SPEED = 60;
 
 const MAX_IDLE_MS = 2000;
-const CAMERA_APPROACH_MS = 1400;
+const MIN_APPROACH_MS = 1400;
+const MAX_APPROACH_MS = 2400;
+const APPROACH_MS_PER_KM = 0.3;
 const FINAL_HOLD_MS = 2000;
 const FLIGHT_DURATIONS_MS: Record<EventKind, number> = {
   missile: 2600,
-  drone: 4200,
+  drone: 3600,
   artillery: 1600,
   airstrike: 2400,
-  naval: 3600,
+  naval: 3400,
   ground: 0,
   other: 2600,
 };
@@ -45,10 +53,7 @@ export function buildReplayTimeline(
     .filter((event) => hasCoordinates(event) && (eventId === null || event.id === eventId))
     .sort(compareEventTimes);
   const entries: ReplayEntry[] = [];
-  for (const event of orderedEvents) {
-    const previous = entries.at(-1);
-    entries.push(buildEntry(event, previous ? getNextStartMs(previous, event) : 0));
-  }
+  for (const event of orderedEvents) entries.push(buildEntry(event, entries.at(-1)));
   return { entries, durationMs: entries.at(-1)?.endMs ?? 0 };
 }
 
@@ -58,8 +63,17 @@ function getNextStartMs(previous: ReplayEntry, event: ReportedEvent): number {
   return idleMs > 0 && idleMs <= MAX_IDLE_MS ? previous.endMs + idleMs : previous.endMs;
 }
 
-function buildEntry(event: ReportedEvent, startMs: number): ReplayEntry {
-  const launch = startMs + CAMERA_APPROACH_MS;
+/** The camera takes longer to reach an event that is far from the previous one. */
+function getApproachMs(event: ReportedEvent, previousEvent = event): number {
+  const [start] = getEventCoordinates(previousEvent);
+  const [end] = getEventCoordinates(event);
+  const distanceKm = start && end ? getDistanceKm(start, end) : 0;
+  return Math.min(MAX_APPROACH_MS, MIN_APPROACH_MS + Math.round(distanceKm * APPROACH_MS_PER_KM));
+}
+
+function buildEntry(event: ReportedEvent, previous: ReplayEntry | undefined): ReplayEntry {
+  const startMs = previous ? getNextStartMs(previous, event) : 0;
+  const launch = startMs + getApproachMs(event, previous?.event);
   const flightMs = getFlightPath(event) ? FLIGHT_DURATIONS_MS[event.kind] : 0;
   const interception = launch + flightMs * getInterceptionFraction(event);
   const impact = launch + flightMs;

@@ -75,6 +75,15 @@ test('keeps moving after a flick', async ({ globe, page }) => {
   expect(offsetX).toBeGreaterThan(80);
 });
 
+test('stops with a finger that rests before it lifts', async ({ globe, page }) => {
+  await globe.setViewport({ isMotionReduced: false });
+  const steps = [100, 120, ...Array(20).fill(140)].map((x) => [{ x, y: 600 }]);
+
+  const { offsetX } = await measureChange(globe, () => dispatchTouches(page, [...steps, []]));
+
+  expect(offsetX).toBeLessThanOrEqual(40);
+});
+
 test('reports no tap for a drag that starts on a marker', async ({ globe, page }) => {
   const { x, y } = await getFlightBox(globe);
 

@@ -1,7 +1,9 @@
 import type { ReportedEvent } from '@/models/api';
+import { getOverridingEvent } from '@/models/map/sceneFocus';
 import { getPlaybackPositionMs, isPlaying, type Playback } from '@/models/playback';
 import { buildReplayTimeline, findEntryIndex } from '@/models/replayTimeline';
 
+import { NO_INSETS } from './camera/viewport';
 import { buildEventModel, type EventModel } from './events/eventModel';
 import { type FrontSummary, summarizeFronts } from './events/fronts';
 
@@ -28,7 +30,7 @@ export class SceneState {
   selectedEventId: string | null = null;
   private events: ReportedEvent[] = [];
   private models: EventModel[] = [];
-  private modelsById = new Map<string | null, EventModel>();
+  private modelsById = new Map<string, EventModel>();
   private fronts = summarizeFronts([]);
   private playback: Playback | null = null;
   private dayTimeline = buildReplayTimeline([]);
@@ -52,10 +54,16 @@ export class SceneState {
 
   /** nowMs is a Date.now() value, the clock that the globe shares with its host. */
   getFrame(nowMs: number): SceneFrame {
-    const replayFrame = this.getReplayFrame(nowMs);
-    const frame = replayFrame ?? this.getDayFrame();
-    const selectedModel = this.modelsById.get(this.selectedEventId);
-    if (!selectedModel || (replayFrame && isPlaying(this.playback))) return frame;
+    const frame = this.getReplayFrame(nowMs) ?? this.getDayFrame();
+    const { events, selectedEventId, playback } = this;
+    const selectedEvent = getOverridingEvent({
+      events,
+      selectedEventId,
+      playback,
+      insets: NO_INSETS,
+    });
+    const selectedModel = selectedEvent && this.modelsById.get(selectedEvent.id);
+    if (!selectedModel) return frame;
     return { ...frame, mode: 'selected', focus: selectedModel, focusTimeMs: COMPLETED_TIME_MS };
   }
 

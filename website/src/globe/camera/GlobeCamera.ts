@@ -5,7 +5,7 @@ import type { Point } from '@/models/map/mercator';
 import { type CameraPose, GlobeView } from './GlobeView';
 import { panPose } from './poseChanges';
 import { interpolatePoses } from './poseInterpolation';
-import type { Viewport } from './viewport';
+import { NO_INSETS, type Viewport } from './viewport';
 
 const INERTIA_TIME_CONSTANT_MS = 280;
 const MIN_INERTIA_PX_PER_MS = 0.02;
@@ -15,7 +15,7 @@ const REST_DELAY_MS = 120;
 /** A placeholder until the container has been measured and the first subject framed. */
 const INITIAL_VIEW = new GlobeView(
   { lat: 0, lon: 0, distance: 1, pitch: 0, bearing: 0, anchor: { x: 0, y: 0 } },
-  { width: 1, height: 1, insets: { top: 0, right: 0, bottom: 0, left: 0 } },
+  { width: 1, height: 1, insets: NO_INSETS },
 );
 
 interface Flight {

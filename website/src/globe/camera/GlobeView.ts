@@ -22,6 +22,7 @@ export interface CameraPose extends Coordinates {
 const FULL_TILT_DISTANCE = 1.1;
 const ZERO_TILT_DISTANCE = 4.2;
 export const ORBIT_DISTANCE = 1.9;
+const MAX_SMALL_SCALE = 520;
 
 const scratchVector = new Vector3();
 
@@ -34,6 +35,8 @@ export class GlobeView {
   readonly zoom: number;
   /** Whether the view is wide enough to show several fronts. */
   readonly isOrbit: boolean;
+  /** Whether a whole front is only a few markers wide. */
+  readonly isSmallScale: boolean;
   readonly pitchRadians: number;
   readonly bearingRadians: number;
   readonly position: Vector3;
@@ -48,6 +51,7 @@ export class GlobeView {
     this.focalLength = getFocalLength(viewport);
     this.scale = this.focalLength / pose.distance;
     this.isOrbit = pose.distance >= ORBIT_DISTANCE;
+    this.isSmallScale = this.isOrbit && this.scale < MAX_SMALL_SCALE;
     this.pitchRadians = MathUtils.degToRad(pose.pitch * tilt);
     this.bearingRadians = MathUtils.degToRad(pose.bearing * tilt);
 

@@ -58,6 +58,8 @@ export class EventLayer {
     if (frame.models !== this.previousFrame?.models) {
       replaceGeometry(this.discMesh, buildDiscGeometry(frame.models));
       replaceGeometry(this.pathMesh, buildPathGeometry(frame.models));
+      // The previous day's indexes no longer apply, so the new events fade in from nothing.
+      this.uniforms.uFocus.value = new Vector3(-1, 0, 0);
     }
     if (frame.focus !== this.previousFrame?.focus) {
       replaceGeometry(this.altitudeMesh, buildAltitudeFillGeometry(frame.focus));

@@ -17,8 +17,11 @@ export const FRONT_CENTERS: Record<FrontId, Coordinates> = {
 
 export interface FrontSummary {
   id: FrontId;
-  /** Includes the events without coordinates. */
-  eventCount: number;
+  /**
+   * Includes the events without coordinates. It is null when no front has an event, because a host
+   * also sends an empty list for a day that has not loaded.
+   */
+  eventCount: number | null;
   /** The event position closest to the front's centre, or the centre without one. */
   position: Vector3;
 }
@@ -32,6 +35,6 @@ export function summarizeFronts(events: ReportedEvent[]): FrontSummary[] {
       .flatMap(getEventStages)
       .map((coordinates) => convertToVector(coordinates))
       .sort((a, b) => a.distanceTo(center) - b.distanceTo(center));
-    return { id, eventCount: frontEvents.length, position };
-  }).sort((a, b) => b.eventCount - a.eventCount);
+    return { id, eventCount: events.length > 0 ? frontEvents.length : null, position };
+  }).sort((a, b) => (b.eventCount ?? 0) - (a.eventCount ?? 0));
 }

@@ -1,12 +1,12 @@
 import { Camera, Scene, WebGLRenderer } from 'three';
 
 import { mapColors } from '@/constants/theme';
+import type { Size } from '@/models/map/viewport';
 
 import { createAtmosphereMesh } from '../basemap/atmosphere';
 import { BasemapLayer } from '../basemap/BasemapLayer';
 import type { GlobeCamera } from '../camera/GlobeCamera';
 import type { GlobeView } from '../camera/GlobeView';
-import type { ScreenSize } from '../camera/viewport';
 import { EventLayer } from '../events/EventLayer';
 import type { SceneFrame } from '../SceneState';
 import { LayoutScheduler } from '../symbols/LayoutScheduler';
@@ -117,7 +117,7 @@ export class GlobeRenderer {
     this.symbols.setSymbols(layout.symbols);
   }
 
-  private resizeCanvas({ width, height }: ScreenSize): void {
+  private resizeCanvas({ width, height }: Size): void {
     const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
     const drawnSize = this.drawnView?.viewport;
     const hasSameRatio = pixelRatio === this.renderer.getPixelRatio();

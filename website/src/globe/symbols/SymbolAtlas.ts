@@ -1,10 +1,11 @@
 import { DataTexture, LinearFilter, Texture, Vector2, Vector4, type WebGLRenderer } from 'three';
 
-import type { ScreenSize } from '../camera/viewport';
+import type { Size } from '@/models/map/viewport';
+
 import { createCanvasContext, HALO_COLOR, HALO_WIDTH_PX } from './text';
 
 /** A marker or label. Images with equal keys look the same. */
-export interface SymbolImage extends ScreenSize {
+export interface SymbolImage extends Size {
   key: string;
   /** The origin of context is the image's centre, and its stroke is set to the halo. */
   draw(context: CanvasRenderingContext2D): void;
@@ -81,7 +82,7 @@ export class SymbolAtlas {
     });
   }
 
-  private rasterizeImage(image: SymbolImage, canvasSize: ScreenSize, pixelRatio: number): void {
+  private rasterizeImage(image: SymbolImage, canvasSize: Size, pixelRatio: number): void {
     const { context } = this;
     context.canvas.width = canvasSize.width;
     context.canvas.height = canvasSize.height;

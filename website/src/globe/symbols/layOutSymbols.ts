@@ -30,7 +30,7 @@ export function layOutSymbols(
   }
   placeMarkers(layout, frame);
   if (view.isOrbit && !focus) placeFrontLabels(layout, fronts);
-  else placeEventLabels(layout, focus);
+  if (focus || !view.isSmallScale) placeEventLabels(layout, focus);
   placeMapLabels(layout, mapLabels);
   return layout;
 }

@@ -11,15 +11,14 @@ import type { MarkerTarget, SymbolLayout } from './SymbolLayout';
 export type MarkerCluster = Box & Pick<MarkerTarget, 'marker' | 'models'>;
 
 const CLUSTER_SPACING_PX = 29;
-/** More than half a touch target, so that no button covers the centre of another. */
 const GLYPH_SPACING_PX = 23;
+const SMALL_GLYPH_SPACING_PX = 15;
 
 /**
- * Merges the stage markers that would overlap on the screen. The focused event keeps all of its
+ * Merges the markers that would overlap on the screen. The focused event keeps all of its
  * own. Any other event's main marker is counted in exactly one cluster.
  */
 export function clusterMarkers(layout: SymbolLayout, frame: SceneFrame): MarkerCluster[] {
-  const { isOrbit } = layout.view;
   const clusters: MarkerCluster[] = [];
   const index = new RBush<MarkerCluster>();
 
@@ -27,7 +26,7 @@ export function clusterMarkers(layout: SymbolLayout, frame: SceneFrame): MarkerC
     const point = layout.projectVisiblePoint(marker.position);
     if (!point) return;
     const isMain = marker === model.mainMarker;
-    const spacingPx = isMain && !isOrbit ? CLUSTER_SPACING_PX : GLYPH_SPACING_PX;
+    const spacingPx = getSpacingPx(layout.view, isMain);
     const [neighbor] = model === frame.focus ? [] : index.search(createBox(point, spacingPx));
     if (!neighbor) {
       const cluster: MarkerCluster = { ...createBox(point, 0), marker, models: [model] };
@@ -46,6 +45,11 @@ export function clusterMarkers(layout: SymbolLayout, frame: SceneFrame): MarkerC
     for (const marker of model.earlierStages) addMarker(model, marker);
   }
   return clusters;
+}
+
+function getSpacingPx(view: GlobeView, isMain: boolean): number {
+  if (view.isSmallScale) return SMALL_GLYPH_SPACING_PX;
+  return isMain ? CLUSTER_SPACING_PX : GLYPH_SPACING_PX;
 }
 
 /** Returns whether the main markers of models would form more than one cluster in view. */

@@ -24,7 +24,7 @@ interface Glyph {
 }
 
 const DISC_PATH_DATA = 'M12 1a11 11 0 1 1 0 22 11 11 0 0 1 0-22z';
-const OUTLINE_WIDTH_PX = 1.6;
+const MAX_OUTLINE_WIDTH_PX = 1.6;
 /** Hardware glyphs have details that a wider outline would fill. */
 const HARDWARE_OUTLINE_WIDTH_PX = 1;
 
@@ -47,7 +47,7 @@ function drawGlyph(context: CanvasRenderingContext2D, glyph: Glyph): void {
   context.fillStyle = isHollow ? HALO_COLOR : color;
   context.fill(path, 'evenodd');
   if (!isHollow) return;
-  context.lineWidth = glyph.outlineWidthPx ?? OUTLINE_WIDTH_PX;
+  context.lineWidth = glyph.outlineWidthPx ?? Math.min(MAX_OUTLINE_WIDTH_PX, sizePx / 12);
   context.strokeStyle = color;
   context.stroke(path);
 }

@@ -8,6 +8,8 @@ import type { TextLine, TextStyle } from './text';
 
 const LOCATION_STYLE: TextStyle = { weight: 600, sizePx: 12, color: colors.text };
 const HARDWARE_STYLE: TextStyle = { weight: 500, sizePx: 11, color: markerColors.hardware };
+/** The impact's own red would be illegible over its waves. */
+const HEADING_COLORS = { ...markerColors, impact: '#FFB1A6' };
 const MAX_LINE_LENGTH = 22;
 const LABEL_GAP_PX = 4;
 
@@ -37,7 +39,7 @@ function getFocusLines(marker: Marker): TextLine[] {
     weight: 600,
     sizePx: 9.5,
     letterSpacingPx: 1,
-    color: markerColors[marker.type],
+    color: HEADING_COLORS[marker.type],
   };
   const note: TextLine = {
     text: 'Estimated position',

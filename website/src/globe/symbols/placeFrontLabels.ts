@@ -2,17 +2,17 @@ import { colors } from '@/constants/theme';
 import { FRONT_NAMES } from '@/constants/vocabulary';
 
 import type { FrontSummary } from '../events/fronts';
-import { createFrontImage } from './labelImages';
+import { createFrontImage } from './frontImages';
 import { createDotImage } from './markerImages';
 import { listPlacementsAround, type SymbolLayout } from './SymbolLayout';
 
-const LABEL_GAPS_PX = [8, 18, 30];
-/** Anchors the label of a front that has no marker. */
+const LABEL_GAPS_PX = [9, 18, 30, 46];
+/** Anchors the label of a front that has no event. */
 const DOT_IMAGE = createDotImage(colors.textSecondary, 5);
 
 export function placeFrontLabels(layout: SymbolLayout, fronts: FrontSummary[]): void {
   const visibleFronts = fronts.filter(({ position }) => layout.projectVisiblePoint(position));
-  for (const { position } of visibleFronts) {
+  for (const { position } of visibleFronts.filter(({ eventCount }) => !eventCount)) {
     const dot = { position, image: DOT_IMAGE };
     if (layout.hasSpaceFor(dot)) layout.addSymbol(dot);
   }

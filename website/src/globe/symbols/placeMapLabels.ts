@@ -1,4 +1,5 @@
 import { mapColors } from '@/constants/theme';
+import { hasTownDot } from '@/models/map/LabelPlacer';
 import type { Point } from '@/models/map/mercator';
 
 import type { MapLabel } from '../basemap/tileData';
@@ -48,7 +49,7 @@ export function placeMapLabels(layout: SymbolLayout, labels: MapLabel[]): void {
     const point = layout.projectVisiblePoint(label.position, minFacing);
     if (!point || label.minZoom > view.getZoomAt(label.position)) continue;
     if (layout.locationNames.has(label.name)) continue;
-    const isSettlement = label.kind === 'city' || label.kind === 'town';
+    const isSettlement = hasTownDot(label.kind);
     if (isSettlement && estimatedAreas.some((area) => containsPoint(area, point))) continue;
     const symbols = isSettlement ? fitSettlement(layout, label) : fitArea(layout, label);
     symbols.forEach((symbol) => layout.addSymbol(symbol));

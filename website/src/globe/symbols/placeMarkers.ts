@@ -9,14 +9,14 @@ import { listPlacementsAround, type MapSymbol, type SymbolLayout } from './Symbo
 
 const FOCUSED_SIZE_PX = 24;
 const DEFAULT_SIZE_PX = 19;
-const ORBIT_SIZE_PX = 12;
+const SMALL_SIZE_PX = 14;
 const DIMMED_OPACITY = 0.5;
 /** Markers of the focused event that share a position form a column, with one label to a row. */
-const COLUMN_OFFSETS_PX = [0, 34, 60, 86, 112, -34, -60, -86];
+const COLUMN_OFFSETS_PX = [34, 60, 86, 112, -34, -60, -86];
 
 export function placeMarkers(layout: SymbolLayout, frame: SceneFrame): void {
   const { focus } = frame;
-  const { isOrbit } = layout.view;
+  const { isSmallScale } = layout.view;
   const clusters = clusterMarkers(layout, frame);
   for (const cluster of clusters) {
     const { marker, models } = cluster;
@@ -25,14 +25,14 @@ export function placeMarkers(layout: SymbolLayout, frame: SceneFrame): void {
         ? createFocusedSymbol(layout, marker)
         : {
             position: marker.position,
-            image: createBackgroundImage(cluster, isOrbit),
+            image: createBackgroundImage(cluster, isSmallScale),
             opacity: focus ? DIMMED_OPACITY : 1,
           };
     if (focus && models[0] !== focus && layout.overlapsSymbol(symbol)) continue;
     layout.addTarget({ type: 'events', symbol, marker, models });
   }
 
-  if (focus || isOrbit) return;
+  if (focus || isSmallScale) return;
   clusters
     .filter((cluster) => isMainCluster(cluster) && cluster.models.length === 1)
     .forEach(({ models }) => placeHardware(layout, models[0]));
@@ -42,18 +42,19 @@ function createFocusedSymbol(layout: SymbolLayout, marker: Marker): MapSymbol {
   const { type, position, timeMs } = marker;
   const image = createMarkerImage(marker, FOCUSED_SIZE_PX);
   const symbol = { position, image, entranceTimeMs: timeMs };
+  if (!layout.overlapsSymbol(symbol)) return symbol;
   const direction = type === 'interception' ? -1 : 1;
   const placements = COLUMN_OFFSETS_PX.map((y) => ({
     ...symbol,
     offset: { x: 0, y: direction * y },
   }));
-  return placements.find((placement) => !layout.overlapsSymbol(placement)) ?? symbol;
+  return placements.find((placement) => layout.hasSpaceFor(placement)) ?? symbol;
 }
 
-function createBackgroundImage(cluster: MarkerCluster, isOrbit: boolean): SymbolImage {
+function createBackgroundImage(cluster: MarkerCluster, isSmallScale: boolean): SymbolImage {
   const { marker, models } = cluster;
-  // From orbit, the front labels carry the counts.
-  if (isOrbit) return createMarkerImage(marker, ORBIT_SIZE_PX);
+  // The front labels carry the counts.
+  if (isSmallScale) return createMarkerImage(marker, SMALL_SIZE_PX);
   if (models.length === 1 || !isMainCluster(cluster)) {
     return createMarkerImage(marker, DEFAULT_SIZE_PX);
   }
