@@ -15,7 +15,7 @@ import {
   openArchive,
   PUBLISHED_EVENT,
 } from './homePage';
-import { failNextRequest, stubArchive, stubRetraction } from './stubs';
+import { failNextRequest, stubArchive, stubJson, stubRetraction } from './stubs';
 
 test.use(DESKTOP);
 
@@ -56,6 +56,16 @@ test.describe('the link to a published event', () => {
     await expect(page.getByText('Link copied')).toBeVisible();
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
   });
+});
+
+test('the link to a replaced event replays its replacement', async ({ page }) => {
+  await stubArchive(page, [MORNING_EVENT]);
+  await stubJson(page, buildEventFilePath('replaced'), MORNING_EVENT);
+  await page.goto('/e/replaced');
+
+  await getButton(page, 'Replay on globe').click();
+
+  await expect(getStatus(page, MORNING_EVENT.title)).toBeVisible();
 });
 
 test.describe('a link without an event', () => {

@@ -53,7 +53,7 @@ test('scrolls a long card to its sources', async ({ page }) => {
   await getEventCard(page).getByRole('heading').hover();
   await page.mouse.wheel(0, 5000);
 
-  await expect(page.getByRole('list', { name: 'Sources' })).toBeInViewport();
+  await expect(page.getByRole('region', { name: 'Sources' })).toBeInViewport();
 });
 
 test('wraps a title that has no spaces', async ({ page }) => {

@@ -51,7 +51,7 @@ test('a visit leaves no cookie and no stored data', async ({ page, context }) =>
 test('a link to a report sends no referrer', async ({ page }) => {
   await openEvent(page);
 
-  await expect(page.getByRole('list', { name: 'Sources' }).getByRole('link')).toHaveAttribute(
+  await expect(page.getByRole('region', { name: 'Sources' }).getByRole('link')).toHaveAttribute(
     'rel',
     'noreferrer',
   );

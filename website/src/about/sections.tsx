@@ -72,8 +72,8 @@ export function Estimates(): ReactNode {
     <>
       <p>
         Reports often name only a region or a sea, and seldom a launch site. We then draw a point in
-        that broad area, and the event’s card says “Estimated position”. A solid marker on a town
-        means the town, not an exact spot.
+        that broad area, and the event’s card says “Estimated position”. The shaded circle around it
+        shows uncertainty, not damage. A solid marker on a town means the town, not an exact spot.
       </p>
       <div className="about-figures">
         <FlightFigure title="Reported" description="Solid marker and solid path" />

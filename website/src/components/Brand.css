@@ -10,7 +10,7 @@
 }
 
 .brand__name {
-  font-size: 1.25rem;
+  font-size: 20px;
   font-weight: 700;
   letter-spacing: -0.01em;
 }

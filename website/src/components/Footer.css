@@ -8,6 +8,10 @@
   color: var(--color-text-secondary);
   font-size: 0.75rem;
 
+  span {
+    display: inline-block;
+  }
+
   a {
     flex: none;
     line-height: var(--size-touch-target);

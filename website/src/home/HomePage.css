@@ -181,6 +181,23 @@
   }
 }
 
+/* Short: no room for the rail. The date chip still reaches every day. */
+@media (height < 28em) {
+  .home {
+    .rail {
+      display: none;
+    }
+
+    > .archive {
+      border: 0;
+    }
+
+    @media (width >= 40em) {
+      grid-template-areas: 'masthead toolbar' 'panel viewport' 'panel controls' 'panel archive' 'footer footer';
+    }
+  }
+}
+
 .home[data-view='without-globe'] {
   grid-template-areas: 'masthead toolbar' 'panel panel' 'archive archive' 'footer footer';
   grid-template-rows: auto minmax(0, 1fr) auto auto;

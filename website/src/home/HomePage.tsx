@@ -54,22 +54,13 @@ export function HomePage(): ReactNode {
     setHasGlobe(false);
   }
 
-  // The panel comes last, so that Tab reaches every control before a long list of links.
+  // The panel and the globe come last, so that Tab reaches the controls before their many links.
   return (
     <div className="home" data-view={view}>
       <Masthead />
       <Toolbar day={day} />
       {hasGlobe && (
-        <>
-          <GlobeView
-            events={state.events}
-            selectedEventId={selectedEventId}
-            playback={replay.playback}
-            onTapEvents={state.openEvents}
-            onFailure={removeGlobe}
-          />
-          <MapControls state={state} viewMode={viewMode} onViewModeChange={changeViewMode} />
-        </>
+        <MapControls state={state} viewMode={viewMode} onViewModeChange={changeViewMode} />
       )}
       <nav aria-label="Archive" className="archive">
         <StaleBanner date={day.date} />
@@ -77,6 +68,15 @@ export function HomePage(): ReactNode {
         <ArchiveOverview archive={day.archive} selectedDate={day.date} />
       </nav>
       <Panel state={state} hasGlobe={hasGlobe} />
+      {hasGlobe && (
+        <GlobeView
+          events={state.events}
+          selectedEventId={selectedEventId}
+          playback={replay.playback}
+          onTapEvents={state.openEvents}
+          onFailure={removeGlobe}
+        />
+      )}
       <Footer />
     </div>
   );

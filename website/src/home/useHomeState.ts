@@ -41,10 +41,15 @@ export function useHomeState(): HomeState {
 
   function openEvents(eventIds: string[]): void {
     const [firstId] = eventIds;
-    if (day.date && eventIds.length > 1) navigate(buildClusterPath(day.date, eventIds));
-    // On a phone, the replay of the selected event hides its card.
-    else if (firstId === selectedEvent?.id) replay.stopReplay();
-    else if (firstId) navigate(buildEventPath(firstId));
+    if (day.date && eventIds.length > 1) {
+      replay.pauseReplay();
+      navigate(buildClusterPath(day.date, eventIds));
+    } else if (firstId === selectedEvent?.id) {
+      // On a narrow screen, the replay of the selected event hides its card.
+      replay.stopReplay();
+    } else if (firstId) {
+      navigate(buildEventPath(firstId));
+    }
   }
 
   const clusterEvents = events.filter(({ id }) => clusterEventIds.includes(id));

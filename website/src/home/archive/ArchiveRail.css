@@ -4,11 +4,6 @@
   overscroll-behavior-x: contain;
   scrollbar-width: none;
   user-select: none;
-
-  /* The date chip still reaches every day. */
-  @media (height < 28em) {
-    display: none;
-  }
 }
 
 .rail__months {

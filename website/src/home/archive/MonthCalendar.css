@@ -8,7 +8,7 @@
 
 .calendar__grid {
   display: grid;
-  grid-template: 1.5rem repeat(6, 3.125rem) / repeat(7, 1fr);
+  grid-template: 1.5rem repeat(6, minmax(3.125rem, auto)) / repeat(7, 1fr);
 }
 
 .calendar__day {
@@ -38,8 +38,16 @@
   }
 }
 
+.calendar__weekday {
+  font-size: min(0.8125rem, 5vw);
+}
+
+/* A month reaches at most two days into its sixth week. */
 .calendar__note {
-  padding-inline: 12px;
+  grid-area: 7 / 3 / auto / -1;
+  align-self: end;
+  padding-right: 6px;
+  text-align: right;
   text-wrap: balance;
 }
 

@@ -37,8 +37,8 @@ export function MonthCalendar({ archive, selectedDate, onSelect }: MonthCalendar
     activeDayRef.current?.focus();
   }
 
-  function renderDay(date: UtcDate): ReactNode {
-    if (getMonthStart(date) !== monthStart) return <span key={date} />;
+  function renderDay(date: UtcDate, weekdayIndex: number): ReactNode {
+    if (getMonthStart(date) !== monthStart) return null;
     return (
       <button
         key={date}
@@ -47,6 +47,7 @@ export function MonthCalendar({ archive, selectedDate, onSelect }: MonthCalendar
         aria-label={date > today ? undefined : formatDayLabel(date, archive)}
         aria-pressed={date === selectedDate}
         className="calendar__day hoverable"
+        style={{ gridColumn: weekdayIndex + 1 }}
         disabled={date > today}
         onClick={() => onSelect(date)}
         onKeyDown={handleKeyDown}
@@ -66,13 +67,13 @@ export function MonthCalendar({ archive, selectedDate, onSelect }: MonthCalendar
       <MonthStepper months={months} monthStart={monthStart} onChange={setActiveDate} />
       <div className="calendar__grid">
         {weeks[0]?.map((date) => (
-          <span key={date} aria-hidden className="metadata">
+          <span key={date} aria-hidden className="calendar__weekday metadata">
             {formatWeekday(date)}
           </span>
         ))}
-        {weeks.flat().map(renderDay)}
+        {weeks.flatMap((week) => week.map(renderDay))}
+        <p className="calendar__note metadata">Brighter days have more reports. Days are UTC.</p>
       </div>
-      <p className="calendar__note metadata">Brighter days have more reports. Days are UTC.</p>
     </div>
   );
 }

@@ -54,6 +54,12 @@
   font-weight: 500;
 }
 
+.event-card__attribution {
+  align-content: center;
+  min-height: var(--size-touch-target);
+  font-size: 0.8125rem;
+}
+
 .event-card--skeleton {
   overflow: hidden;
 

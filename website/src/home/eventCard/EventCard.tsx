@@ -8,6 +8,7 @@ import { getUtcDate } from '@/models/calendar';
 import { getCasualtiesAuthor } from '@/models/eventCredit';
 import { formatDate, formatDateTime, hasReportedTime } from '@/models/timeFormat';
 
+import { ExternalLink } from '../../components/ExternalLink';
 import { KindBadge } from '../../components/KindBadge';
 import { formatSeverity, SeverityBar } from '../../components/SeverityBar';
 import { EventPositions } from './EventPositions';
@@ -59,8 +60,13 @@ export function EventCard({ event }: { event: ReportedEvent }): ReactNode {
           <blockquote>{event.casualtiesText}</blockquote>
         </figure>
       )}
+      <SourceList sources={event.sources} />
       <EventPositions event={event} />
-      <SourceList event={event} />
+      {event.attribution && (
+        <ExternalLink href={event.attribution.url} className="event-card__attribution text-link">
+          Adapted from {event.attribution.name} · {event.attribution.license}
+        </ExternalLink>
+      )}
     </article>
   );
 }

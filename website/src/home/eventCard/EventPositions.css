@@ -6,16 +6,25 @@
 
 .position {
   display: grid;
-  grid-template-columns: 20px minmax(0, 1fr);
-  column-gap: 12px;
+  grid-template:
+    'glyph label estimate' minmax(26px, auto)
+    'glyph value value' auto / 32px minmax(0, 1fr) auto;
+  place-items: center start;
+
+  @container (width < 19.5rem) {
+    grid-template-areas: 'glyph label label' 'glyph value value' 'glyph estimate estimate';
+    row-gap: 2px;
+  }
 }
 
 .position__glyph {
   display: flex;
   flex-direction: column;
-  grid-row: span 2;
+  grid-area: glyph;
+  align-self: stretch;
   align-items: center;
   gap: 6px;
+  width: 20px;
   padding-top: 3px;
   color: var(--color-icon-inactive);
 
@@ -29,16 +38,16 @@
   }
 }
 
-.position__heading {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  column-gap: 8px;
-  min-height: 26px;
+.position__label {
+  grid-area: label;
+}
+
+.position__value {
+  grid-area: value;
 }
 
 .position__estimate {
+  grid-area: estimate;
   padding: 3px 10px;
   border-radius: var(--radius-chip);
   background: var(--tint-launch);

@@ -7,6 +7,7 @@ import type { ReportedEvent } from '@/models/api';
 import { getEventStages } from '@/models/eventGeometry';
 import { getHardwareLabel, getStageDescription, getStageLabel } from '@/models/eventLabels';
 
+import { CardSection } from '../../components/CardSection';
 import { HardwareGlyph, StageGlyph } from '../../components/glyphs';
 import { Icon } from '../../components/Icon';
 
@@ -15,36 +16,40 @@ export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
   const stages = getEventStages(event);
   return (
     <>
-      <ol aria-label="Positions" className="positions card">
-        {stages.length === 0 && (
-          <PositionRow label="Location not reported" value={event.locationName}>
-            <Icon icon={faLocationDot} />
-          </PositionRow>
-        )}
-        {stages.map((stage) => (
-          <PositionRow
-            key={stage.type}
-            label={getStageLabel(event, stage)}
-            value={getStageDescription(event, stage)}
-            isEstimated={stage.isEstimated}
-          >
-            <StageGlyph type={stage.type} isEstimated={stage.isEstimated} />
-          </PositionRow>
-        ))}
-      </ol>
-      {event.hardware.length > 0 && (
-        <ul aria-label="Hardware" className="positions card">
-          {event.hardware.map((hardware, index) => (
+      <CardSection title="Positions">
+        <ol className="positions card">
+          {stages.length === 0 && (
+            <PositionRow label="Location not reported" value={event.locationName}>
+              <Icon icon={faLocationDot} />
+            </PositionRow>
+          )}
+          {stages.map((stage) => (
             <PositionRow
-              key={index}
-              label={getHardwareLabel(hardware)}
-              value={hardware.label}
-              isEstimated={hardware.estimated}
+              key={stage.type}
+              label={getStageLabel(event, stage)}
+              value={getStageDescription(event, stage)}
+              isEstimated={stage.isEstimated}
             >
-              <HardwareGlyph type={hardware.type} isEstimated={hardware.estimated} />
+              <StageGlyph type={stage.type} isEstimated={stage.isEstimated} />
             </PositionRow>
           ))}
-        </ul>
+        </ol>
+      </CardSection>
+      {event.hardware.length > 0 && (
+        <CardSection title="Hardware">
+          <ul className="positions card">
+            {event.hardware.map((hardware, index) => (
+              <PositionRow
+                key={index}
+                label={getHardwareLabel(hardware)}
+                value={hardware.label}
+                isEstimated={hardware.estimated}
+              >
+                <HardwareGlyph type={hardware.type} isEstimated={hardware.estimated} />
+              </PositionRow>
+            ))}
+          </ul>
+        </CardSection>
       )}
     </>
   );
@@ -62,11 +67,9 @@ function PositionRow({ label, value, isEstimated, children }: PositionRowProps):
   return (
     <li className="position">
       <span className="position__glyph">{children}</span>
-      <p className="position__heading">
-        <span className="metadata">{label}</span>
-        {isEstimated && <span className="position__estimate tag">Estimated position</span>}
-      </p>
-      <p className="label">{value}</p>
+      <span className="position__label metadata">{label}</span>
+      <span className="position__value label">{value}</span>
+      {isEstimated && <span className="position__estimate tag">Estimated position</span>}
     </li>
   );
 }

@@ -1,18 +1,14 @@
 .sources {
   display: grid;
   gap: 8px;
-
-  a {
-    display: flex;
-    align-items: center;
-    justify-content: space-between;
-    gap: 12px;
-    min-height: var(--size-touch-target);
-  }
 }
 
 .sources__report {
-  padding: 10px 14px 10px 12px;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 8px 14px 8px 12px;
   font-weight: 500;
 
   span {
@@ -22,8 +18,4 @@
   svg {
     color: var(--color-action);
   }
-}
-
-.sources__attribution {
-  font-size: 0.8125rem;
 }

@@ -3,27 +3,22 @@ import './SourceList.css';
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import type { ReactNode } from 'react';
 
-import type { ReportedEvent, SourceRef } from '@/models/api';
+import type { SourceRef } from '@/models/api';
 import { getSourceLabels } from '@/models/eventCredit';
 
+import { CardSection } from '../../components/CardSection';
 import { ExternalLink } from '../../components/ExternalLink';
 import { Icon } from '../../components/Icon';
 
-export function SourceList({ event }: { event: ReportedEvent }): ReactNode {
-  const { sources, attribution } = event;
+export function SourceList({ sources }: { sources: SourceRef[] }): ReactNode {
   return (
-    <ul aria-label="Sources" className="sources">
-      {sources.map((source, index) => (
-        <SourceRow key={index} source={source} />
-      ))}
-      {attribution && (
-        <li>
-          <ExternalLink href={attribution.url} className="sources__attribution text-link">
-            Adapted from {attribution.name} · {attribution.license}
-          </ExternalLink>
-        </li>
-      )}
-    </ul>
+    <CardSection title="Sources">
+      <ul className="sources">
+        {sources.map((source, index) => (
+          <SourceRow key={index} source={source} />
+        ))}
+      </ul>
+    </CardSection>
   );
 }
 

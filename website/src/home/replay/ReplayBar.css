@@ -17,12 +17,9 @@
   justify-content: space-between;
   gap: 6px;
   font-variant-numeric: tabular-nums;
-  white-space: nowrap;
 
   strong {
-    overflow: hidden;
     color: var(--color-text);
-    text-overflow: ellipsis;
   }
 
   @media (width < 22.5em) {

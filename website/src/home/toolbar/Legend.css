@@ -3,15 +3,6 @@
   gap: 16px;
   padding: 0 20px 20px;
 
-  section {
-    display: grid;
-    gap: 6px;
-  }
-
-  h3 {
-    font-weight: 600;
-  }
-
   ul {
     display: grid;
     grid-template-columns: repeat(auto-fit, minmax(max(7.5rem, 40%), 1fr));

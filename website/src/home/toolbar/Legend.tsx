@@ -8,6 +8,7 @@ import { HARDWARE_NAMES, KIND_NAMES, STAGE_NAMES } from '@/constants/vocabulary'
 import { EVENT_KINDS, HARDWARE_TYPES } from '@/models/api';
 import { STAGE_TYPES } from '@/models/eventGeometry';
 
+import { CardSection } from '../../components/CardSection';
 import { FlightPathGlyph, Glyph, HardwareGlyph, StageGlyph } from '../../components/glyphs';
 
 interface LegendSection {
@@ -26,6 +27,7 @@ const SECTIONS: LegendSection[] = [
       })),
       { label: 'Flight path', glyph: <FlightPathGlyph /> },
     ],
+    note: 'Flight paths are illustrative. Reports give the ends of a flight, not its route.',
   },
   {
     title: 'When a position is estimated',
@@ -33,7 +35,7 @@ const SECTIONS: LegendSection[] = [
       { label: 'Hollow marker', glyph: <StageGlyph type="launch" isEstimated /> },
       { label: 'Dashed path', glyph: <FlightPathGlyph isEstimated /> },
     ],
-    note: 'Flight paths are illustrative. Reports give the ends of a flight, not its route.',
+    note: 'A shaded circle shows uncertainty, not damage.',
   },
   {
     title: 'Hardware named in reports',
@@ -56,8 +58,7 @@ export function Legend(): ReactNode {
   return (
     <div className="legend">
       {SECTIONS.map(({ title, items, note }) => (
-        <section key={title}>
-          <h3 className="metadata">{title}</h3>
+        <CardSection key={title} title={title}>
           <ul className="card label">
             {items.map(({ label, glyph }) => (
               <li key={label}>
@@ -67,7 +68,7 @@ export function Legend(): ReactNode {
             ))}
           </ul>
           {note && <p className="metadata">{note}</p>}
-        </section>
+        </CardSection>
       ))}
     </div>
   );
