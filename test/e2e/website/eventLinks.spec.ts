@@ -7,8 +7,8 @@ import {
   EVENING_EVENT,
   getButton,
   getDayList,
-  getEventCard,
   getEventLink,
+  getEventTitle,
   getRail,
   getStatus,
   MORNING_EVENT,
@@ -25,7 +25,7 @@ test.describe('the link to a published event', () => {
   });
 
   test('opens its card', async ({ page }) => {
-    await expect(getEventCard(page).getByRole('heading')).toHaveText(PUBLISHED_EVENT.title);
+    await expect(getEventTitle(page)).toHaveText(PUBLISHED_EVENT.title);
   });
 
   test('selects its day on the rail', async ({ page }) => {
@@ -91,7 +91,7 @@ test.describe('a link without an event', () => {
 
     await getButton(page, 'Try again').click();
 
-    await expect(getEventCard(page).getByRole('heading')).toHaveText(PUBLISHED_EVENT.title);
+    await expect(getEventTitle(page)).toHaveText(PUBLISHED_EVENT.title);
   });
 });
 

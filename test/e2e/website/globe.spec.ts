@@ -4,8 +4,8 @@ import {
   DESKTOP,
   EVENING_EVENT,
   getButton,
-  getEventCard,
   getEventLink,
+  getEventTitle,
   getGlobe,
   getStatus,
   MORNING_EVENT,
@@ -55,7 +55,7 @@ test.describe('without WebGL', () => {
     await page.goto(PUBLISHED_EVENT.path);
     await getStatus(page, 'The globe isn’t available').waitFor();
 
-    await expect(getEventCard(page).getByRole('heading')).toHaveText(PUBLISHED_EVENT.title);
+    await expect(getEventTitle(page)).toHaveText(PUBLISHED_EVENT.title);
     await expect(getButton(page, 'Replay on globe')).toBeHidden();
   });
 });

@@ -49,6 +49,8 @@ export const getEventLink = (page: Page, name: string | RegExp) =>
 export const getEventCard = (page: Page) =>
   page.getByRole('region', { name: 'Event', exact: true });
 
+export const getEventTitle = (page: Page) => getEventCard(page).getByRole('heading', { level: 2 });
+
 export const getStatus = (page: Page, hasText: string) =>
   page.getByRole('status').filter({ hasText });
 

@@ -4,6 +4,7 @@ import {
   getButton,
   getEventCard,
   getEventLink,
+  getEventTitle,
   getRail,
   openEvent,
   PUBLISHED_EVENT,
@@ -50,7 +51,7 @@ test('hides the card for the duration of its replay', async ({ page }) => {
 test('scrolls a long card to its sources', async ({ page }) => {
   await openEvent(page, { summary: 'A long summary. '.repeat(60) });
 
-  await getEventCard(page).getByRole('heading').hover();
+  await getEventTitle(page).hover();
   await page.mouse.wheel(0, 5000);
 
   await expect(page.getByRole('region', { name: 'Sources' })).toBeInViewport();
@@ -59,5 +60,5 @@ test('scrolls a long card to its sources', async ({ page }) => {
 test('wraps a title that has no spaces', async ({ page }) => {
   await openEvent(page, { title: 'W'.repeat(40) });
 
-  await expect(getEventCard(page).getByRole('heading')).toBeInViewport({ ratio: 1 });
+  await expect(getEventTitle(page)).toBeInViewport({ ratio: 1 });
 });

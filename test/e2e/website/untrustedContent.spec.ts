@@ -6,6 +6,7 @@ import {
   DESKTOP,
   getDayList,
   getEventCard,
+  getEventTitle,
   getStatus,
   MORNING_EVENT,
   openArchive,
@@ -38,7 +39,7 @@ test.describe('markup in a report', () => {
     });
     await waitForGlobe(page);
 
-    await expect(getEventCard(page).getByRole('heading')).toHaveText(MARKUP);
+    await expect(getEventTitle(page)).toHaveText(MARKUP);
     await expect(page.locator('img[onerror]')).toHaveCount(0);
   });
 

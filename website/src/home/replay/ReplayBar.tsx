@@ -12,7 +12,15 @@ import { IconButton } from '../../components/IconButton';
 import { Scrubber } from './Scrubber';
 import type { Replay } from './useReplay';
 
-const POSITION_UPDATE_INTERVAL_MS = 40;
+const MIN_UPDATE_INTERVAL_MS = 30;
+const MAX_UPDATE_INTERVAL_MS = 250;
+const MAX_TRACK_WIDTH_PX = 560;
+
+/** Returns about how long the scrubber takes to move one pixel in a replay of durationMs. */
+function getUpdateIntervalMs(durationMs: number): number {
+  const intervalMs = durationMs / MAX_TRACK_WIDTH_PX;
+  return Math.min(Math.max(intervalMs, MIN_UPDATE_INTERVAL_MS), MAX_UPDATE_INTERVAL_MS);
+}
 
 export function ReplayBar({ replay, idleLabel }: { replay: Replay; idleLabel: string }): ReactNode {
   const { playback, timeline } = replay;
@@ -21,9 +29,9 @@ export function ReplayBar({ replay, idleLabel }: { replay: Replay; idleLabel: st
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setInterval(() => setNowMs(Date.now()), POSITION_UPDATE_INTERVAL_MS);
+    const timer = setInterval(() => setNowMs(Date.now()), getUpdateIntervalMs(timeline.durationMs));
     return () => clearInterval(timer);
-  }, [isRunning]);
+  }, [isRunning, timeline.durationMs]);
 
   const positionMs = playback ? getPlaybackPositionMs(playback, nowMs) : 0;
   const clockMs = getReplayClockMs(timeline, positionMs);
