@@ -1,4 +1,5 @@
 import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import { KIND_NAMES } from '@/constants/vocabulary';
 
@@ -19,16 +20,16 @@ export interface SearchIndex {
   findEntries(query: SearchQuery): SearchEntry[];
 }
 
-function normalizeTerm(term: string): string {
-  return term
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+/** For each term, the indexes of the entries that contain it. */
+type Postings = SearchableMap<number[]>;
 
-/** Splits text at punctuation, except apostrophes, so that "Sanaa" finds "Sana'a". */
+/** Drops case, accents and apostrophes, so that "sanaa" finds "Sana’a". */
 function splitIntoTerms(text: string): string[] {
-  return MiniSearch.getDefault('tokenize')(text.replace(/['’ʻʿ]/g, ''));
+  const normalizedText = text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’ʻʿ]/g, '')
+    .toLowerCase();
+  return MiniSearch.getDefault('tokenize')(normalizedText).filter(Boolean);
 }
 
 function getSearchableText(entry: SearchEntry): string {
@@ -36,30 +37,47 @@ function getSearchableText(entry: SearchEntry): string {
   return [title, locationName, ...hardwareLabels, KIND_NAMES[kind]].join(' ');
 }
 
-/** Indexes entries (oldest first) in short tasks, so that typing stays responsive meanwhile. */
-export async function buildSearchIndex(entries: SearchEntry[]): Promise<SearchIndex> {
-  const miniSearch = new MiniSearch({
-    fields: ['text'],
-    tokenize: splitIntoTerms,
-    processTerm: normalizeTerm,
-    searchOptions: { prefix: true, combineWith: 'AND' },
-  });
-  const documents = entries.map((entry, index) => ({ id: index, text: getSearchableText(entry) }));
-  await miniSearch.addAllAsync(documents, { chunkSize: ENTRIES_PER_TASK });
+/** Works in short tasks, so that typing stays responsive meanwhile. */
+async function buildPostings(entries: SearchEntry[]): Promise<Postings> {
+  const postings: Postings = new SearchableMap();
+  for (const [index, entry] of entries.entries()) {
+    if (index % ENTRIES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    for (const term of splitIntoTerms(getSearchableText(entry))) {
+      postings.fetch(term, () => []).push(index);
+    }
+  }
+  return postings;
+}
 
-  function findIndexes(text: string, minFuzzyLength: number): Set<number> {
-    const results = miniSearch.search(text, {
-      fuzzy: (term) => term.length >= minFuzzyLength && 1,
+/** Returns the postings of each term that starts with queryTerm or, if allowsEdit, is one edit away. */
+function findPostingLists(postings: Postings, queryTerm: string, allowsEdit: boolean): number[][] {
+  const fuzzyMatches = allowsEdit ? [...postings.fuzzyGet(queryTerm, 1).values()] : [];
+  return [...postings.atPrefix(queryTerm).values(), ...fuzzyMatches.map(([indexes]) => indexes)];
+}
+
+/**
+ * Indexes entries, which are oldest first. Results are ordered by date, so this uses MiniSearch's
+ * radix tree without its relevance scoring, which would take most of a query's time.
+ */
+export async function buildSearchIndex(entries: SearchEntry[]): Promise<SearchIndex> {
+  const postings = await buildPostings(entries);
+
+  function matchTerms(terms: string[], minFuzzyLength: number): SearchEntry[] {
+    const masks = terms.map((term) => {
+      const mask = new Uint8Array(entries.length);
+      for (const indexes of findPostingLists(postings, term, term.length >= minFuzzyLength)) {
+        for (const index of indexes) mask[index] = 1;
+      }
+      return mask;
     });
-    return new Set(results.map((result) => result.id));
+    return entries.filter((_, index) => masks.every((mask) => mask[index] === 1));
   }
 
   function matchText(text: string): SearchEntry[] {
-    if (text.trim() === '') return entries;
+    const terms = splitIntoTerms(text);
     // Short names are often one letter apart (Iran, Iraq), so they are corrected only as a fallback.
-    const strictIndexes = findIndexes(text, 5);
-    const indexes = strictIndexes.size > 0 ? strictIndexes : findIndexes(text, 3);
-    return entries.filter((_, index) => indexes.has(index));
+    const matches = matchTerms(terms, 5);
+    return matches.length > 0 ? matches : matchTerms(terms, 3);
   }
 
   return {
