@@ -6,6 +6,11 @@ import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The app runs on real timers and a real socket, so updates arrive outside act(), as on a phone.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 // The preset's mocks of these modules discard their listeners. Tests emit through DeviceEventEmitter.
 AppState.currentState = 'active';
 jest

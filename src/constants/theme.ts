@@ -9,7 +9,7 @@ export const colors = {
   control: '#2C2F32',
   track: '#3A3F43',
   sheetHandle: '#5C6166',
-  glass: 'rgba(32, 35, 37, 0.88)',
+  glass: 'rgba(32, 35, 37, 0.95)',
   glassOutline: 'rgba(255, 255, 255, 0.14)',
   text: '#ECEDEE',
   textSecondary: '#A6ACB1',

@@ -12,7 +12,6 @@ export type {
   SearchEntry,
   SourceRef,
   Strait,
-  StraitStatus,
 } from './generated/types.gen';
 
 export const FRONT_IDS = zFrontId.options;

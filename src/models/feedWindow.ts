@@ -1,7 +1,7 @@
 import type { ReportedEvent } from './api';
 import { HOUR_MS } from './calendar';
 
-export const FEED_WINDOW_MS = 72 * HOUR_MS;
+const FEED_WINDOW_MS = 72 * HOUR_MS;
 
 /** Orders events by occurredAt, then reportedAt, oldest first. */
 export function compareEventTimes(a: ReportedEvent, b: ReportedEvent): number {

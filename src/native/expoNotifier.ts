@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/locales/i18n';
 import {
-  type Notifier,
   notificationTargetSchema,
+  type Notifier,
   type PermissionStatus,
 } from '@/services/alerts/notifier';
 

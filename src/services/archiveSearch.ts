@@ -12,7 +12,7 @@ import { STORAGE_BUDGET_BYTES } from './local/storageBudget';
 
 type SearchYear = TaggedBody<SearchEntry[]>;
 
-export interface LoadedSearch {
+interface LoadedSearch {
   index: SearchIndex;
   /** The years that could neither be fetched nor read from the device. */
   missingYears: number[];

@@ -45,7 +45,9 @@ export function EventCard({ event }: { event: ReportedEvent }): ReactNode {
           <Text variant="metadata">
             {casualtiesAuthor ? t('casualtiesBy', { author: casualtiesAuthor }) : t('casualties')}
           </Text>
-          <Text weight="medium">{event.casualtiesText}</Text>
+          <Text color={colors.textSecondary}>
+            “<Text weight="medium">{event.casualtiesText}</Text>”
+          </Text>
         </View>
       )}
       <EventPositions event={event} />

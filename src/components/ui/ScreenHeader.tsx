@@ -43,7 +43,7 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderColor: colors.cardOutline, backgroundColor: colors.bar },
-  row: { height: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
+  row: { height: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   title: { flex: 1 },
   leadingTitle: { paddingLeft: 12 },
 });

@@ -13,6 +13,8 @@ interface SheetProps<Content> {
   renderContent: (content: Content) => ReactNode;
   /** Set to false when the content has a vertical gesture of its own. */
   isDraggable?: boolean;
+  /** Set to false when the sheet describes what is behind it. */
+  dimsBackdrop?: boolean;
   onClose: () => void;
 }
 
@@ -20,6 +22,7 @@ export function Sheet<Content>({
   content,
   renderContent,
   isDraggable = true,
+  dimsBackdrop = true,
   onClose,
 }: SheetProps<Content>): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function Sheet<Content>({
     <ActionSheet
       ref={sheetRef}
       gestureEnabled={isDraggable}
-      defaultOverlayOpacity={0.1}
+      defaultOverlayOpacity={dimsBackdrop ? 0.55 : 0.1}
       backdropProps={{ role: 'button', 'aria-label': t('close') }}
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
@@ -15,7 +15,13 @@ export interface StatusMessageProps {
 }
 
 /** An empty or failed state. */
-export function StatusMessage({ icon, title, description, action }: StatusMessageProps): ReactNode {
+export function StatusMessage({
+  icon,
+  title,
+  description,
+  action,
+  children,
+}: PropsWithChildren<StatusMessageProps>): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.outerRing}>
@@ -34,6 +40,7 @@ export function StatusMessage({ icon, title, description, action }: StatusMessag
         )}
       </View>
       {action && <Button variant="secondary" {...action} />}
+      {children}
     </View>
   );
 }
@@ -54,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   innerRing: { padding: 21, borderRadius: radii.pill, backgroundColor: colors.group },
-  texts: { maxWidth: 320, gap: 6 },
+  texts: { maxWidth: 280, gap: 6 },
   text: { textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import type { ViewInsets } from '../globeMessages';
 import { type BasemapLabel, readLabels, selectTiles } from './bundledTiles';
 import { buildFlightArc, type FlightArc } from './flightArc';
 import { hasTownDot, LabelPlacer, type PlacedLabel } from './LabelPlacer';
+import { getMarkerCaption } from './markerCaption';
 import {
   AREA_RING_SIZE,
   CLUSTER_SIZE,
@@ -11,7 +12,6 @@ import {
   MARKER_SIZE,
 } from './markerLayout';
 import { containsBox, createBox, getEnclosingBox, getWorldSize } from './mercator';
-import { getMarkerCaption } from './markerCaption';
 import type { SceneFocus } from './sceneFocus';
 import { getUncoveredBox, getWorldBox, type Viewport } from './viewport';
 

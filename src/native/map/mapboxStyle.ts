@@ -1,7 +1,7 @@
 import {
   BASEMAP_AREAS,
-  type BasemapArea,
   BASEMAP_LAYERS,
+  type BasemapArea,
   type BasemapLayerName,
   getSourceLayerName,
   HILLSHADE_MAX_ZOOM,

@@ -79,7 +79,7 @@ test('opens a source in the in-app browser', async () => {
 test('shares the title, the date and the event’s web link', async () => {
   const share = jest
     .spyOn(Share, 'share')
-    .mockResolvedValue({ action: 'sharedAction', activityType: null });
+    .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
   const device = await openStrikeDetail({ id: 'rs-1', title: 'Ship struck' });
 
   await pressControl('Share');

@@ -49,6 +49,7 @@ export function ArchiveRail({
       initialScrollIndex={Math.max(0, selectedIndex - visibleCount)}
       initialNumToRender={visibleCount * 2}
       windowSize={5}
+      contentContainerStyle={styles.days}
       onContentSizeChange={() =>
         listRef.current?.scrollToOffset({ offset: centeredOffset, animated: false })
       }
@@ -118,6 +119,7 @@ function RailDay({ date, count, isSelected, onPress }: RailDayProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  days: { paddingRight: 12 },
   day: {
     width: DAY_WIDTH,
     alignItems: 'center',

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EventCard } from '@/components/eventCard/EventCard';
 import { ReplayButton } from '@/components/eventCard/ReplayButton';
 import { ShareButton } from '@/components/eventCard/ShareButton';
+import { Button } from '@/components/ui/Button';
 import { SheetScrollView } from '@/components/ui/Sheet';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import type { ReportedEvent } from '@/models/api';
 import { hasCoordinates } from '@/models/eventGeometry';
 
@@ -26,13 +29,28 @@ export function EventSheetContent({ event, onReplay }: EventSheetContentProps): 
       </SheetScrollView>
       <View style={styles.footer}>
         <View style={styles.replay}>
-          {hasCoordinates(event) && <ReplayButton onPress={() => onReplay(event)} />}
+          {hasCoordinates(event) ? (
+            <ReplayButton onPress={() => onReplay(event)} />
+          ) : (
+            <ReportButton event={event} />
+          )}
         </View>
         <View style={styles.share}>
           <ShareButton event={event} />
         </View>
       </View>
     </View>
+  );
+}
+
+function ReportButton({ event }: { event: ReportedEvent }): ReactNode {
+  const { t } = useTranslation('event');
+  const openUrl = useOpenUrl();
+  const [source] = event.sources;
+  return (
+    source && (
+      <Button variant="secondary" label={t('readReport')} onPress={() => openUrl(source.url)} />
+    )
   );
 }
 

@@ -34,6 +34,15 @@ test('pauses a replay', async () => {
   expect(globe.getPlayback()).toMatchObject({ startedAtMs: null });
 });
 
+test('draws the whole event while its card interrupts a replay', async () => {
+  const { globe } = await launchWithGlobe();
+  await pressControl('Play');
+
+  await globe.sendMessage({ type: 'tap', eventIds: [event.id] });
+
+  expect(globe.getPlayback()).toBeNull();
+});
+
 test('sends its complete state again when the page reloads', async () => {
   const { globe } = await launchWithGlobe();
   globe.messages.length = 0;

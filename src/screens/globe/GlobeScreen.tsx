@@ -34,14 +34,17 @@ export function GlobeScreen({ navigation, route }: ScreenProps<'Globe'>): ReactN
   const sheetOverlap = cardHeight + SHEET_HANDLE_HEIGHT + safeArea.bottom - tabBarHeight;
   const [top, setTop] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
-  const bottom = state.sheet?.type === 'event' ? sheetOverlap : controlsHeight;
+  const isCardOpen = state.sheet?.type === 'event';
+  const bottom = isCardOpen ? sheetOverlap : controlsHeight;
   const insets = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
 
   const { selectedDate } = state.datePicker;
+  const isMapIdle = state.viewMode === 'globe' && !state.sheet && !state.replay.playback;
   const scene: EventScene = {
     events: state.events,
     selectedEventId: state.selectedEvent?.id ?? null,
-    playback: state.replay.playback,
+    // An open card shows its whole event, not the instant at which the replay paused.
+    playback: isCardOpen ? null : state.replay.playback,
     insets,
   };
 
@@ -72,7 +75,7 @@ export function GlobeScreen({ navigation, route }: ScreenProps<'Globe'>): ReactN
           onOpenSearch={() => navigation.navigate('Search')}
           onOpenLegend={() => state.openSheet({ type: 'legend' })}
         />
-        {globeStatus === 'failed' && state.viewMode === 'globe' && state.sheet === null && (
+        {globeStatus === 'failed' && isMapIdle && (
           <MapNotice
             icon={faMap}
             title={t('fallback')}

@@ -42,7 +42,14 @@ export function GlobeSheet({ state }: { state: GlobeState }): ReactNode {
     );
   }
 
-  return <Sheet content={state.sheet} renderContent={renderContent} onClose={state.closeSheet} />;
+  return (
+    <Sheet
+      content={state.sheet}
+      renderContent={renderContent}
+      dimsBackdrop={false}
+      onClose={state.closeSheet}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,6 +18,7 @@ import { formatList } from '@/models/listFormat';
 import type { SearchQuery } from '@/models/searchIndex';
 
 import type { ScreenProps } from '../screenProps';
+import { SearchExamples } from './SearchExamples';
 import { SearchField } from './SearchField';
 import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
@@ -35,6 +36,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const deferredQuery = useDeferredValue(query);
   const { text, frontId, kind, minSeverity } = deferredQuery;
   const hasFilter = Boolean(frontId ?? kind ?? minSeverity);
+  const isQueryEmpty = text.trim() === '' && !hasFilter;
   const entries = useMemo(() => data?.index.findEntries(deferredQuery), [data, deferredQuery]);
 
   function getMessage(): StatusMessageProps | null {
@@ -43,7 +45,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
       const action = { label: t('app:tryAgain'), onPress: () => void refetch() };
       return { icon: faWifi, title: t('app:needsConnection'), description: t('notCached'), action };
     }
-    if (text.trim() === '' && !hasFilter) {
+    if (isQueryEmpty) {
       const title = t('initial', { count: data.index.entryCount });
       return { icon: faMagnifyingGlass, title, description: t('initialHint') };
     }
@@ -75,7 +77,11 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
       <SearchFilters query={query} isExpanded={areFiltersExpanded} onChange={setQuery} />
       {message && (
         <ScrollPage>
-          <StatusMessage {...message} />
+          <StatusMessage {...message}>
+            {data && isQueryEmpty && (
+              <SearchExamples onSelect={(example) => setQuery({ text: example })} />
+            )}
+          </StatusMessage>
         </ScrollPage>
       )}
       {!message && !entries && <EventRowsSkeleton />}

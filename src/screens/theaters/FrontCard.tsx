@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FrontMap } from '@/components/map/FrontMap';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconDefinition } from '@/components/ui/Icon';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, trendColors } from '@/constants/theme';
@@ -18,8 +19,7 @@ import { formatDate } from '@/models/timeFormat';
 
 import { Sparkline } from './Sparkline';
 
-export const FRONT_MAP_SIZE = 92;
-
+const FRONT_MAP_SIZE = 92;
 const SPARKLINE_WIDTH_RATIO = 0.19;
 const TREND_ICONS = { rising: faArrowTrendUp, steady: faArrowRight, easing: faArrowTrendDown };
 
@@ -62,6 +62,21 @@ export function FrontCard({ front, events, onPress }: FrontCardProps): ReactNode
         </View>
       </Card>
     </Touchable>
+  );
+}
+
+export function FrontCardSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.map, { backgroundColor: colors.control }]} />
+      <View style={styles.body}>
+        <View style={[styles.texts, { gap: 8 }]}>
+          <SkeletonBlock width="55%" height={16} />
+          <SkeletonBlock width="75%" height={12} />
+        </View>
+        <SkeletonBlock width="28%" height={32} />
+      </View>
+    </Card>
   );
 }
 

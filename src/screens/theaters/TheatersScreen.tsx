@@ -13,7 +13,7 @@ import { useFeed } from '@/hooks/useFeed';
 import { FRONT_IDS, type Strait } from '@/models/api';
 
 import type { ScreenProps } from '../screenProps';
-import { FRONT_MAP_SIZE, FrontCard } from './FrontCard';
+import { FrontCard, FrontCardSkeleton } from './FrontCard';
 import { StraitDetail, StraitRow } from './StraitStatus';
 
 export function TheatersScreen({ navigation }: ScreenProps<'Theaters'>): ReactNode {
@@ -84,7 +84,7 @@ function FrontsSkeleton(): ReactNode {
     <Skeleton style={styles.cards}>
       <SkeletonBlock width={80} height={24} />
       {FRONT_IDS.map((frontId) => (
-        <SkeletonBlock key={frontId} width="100%" height={FRONT_MAP_SIZE} />
+        <FrontCardSkeleton key={frontId} />
       ))}
     </Skeleton>
   );
