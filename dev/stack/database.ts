@@ -16,7 +16,13 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+/** Returns the address of a database for this process alone, on the server of TEST_DATABASE_URL. */
+export function getTemporaryDatabaseUrl(): string {
+  const maintenanceUrl = process.env.TEST_DATABASE_URL ?? getDefaultDatabaseUrl('postgres');
+  return replaceDatabaseName(maintenanceUrl, `groundtrack_test_${process.pid}`);
+}
+
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -2,18 +2,17 @@ import { execSync, spawn } from 'node:child_process';
 
 import getPort from 'get-port';
 
-import {
-  createDatabaseIfAbsent,
-  dropDatabase,
-  getDefaultDatabaseUrl,
-  replaceDatabaseName,
-} from './database';
+import { createDatabaseIfAbsent, dropDatabase, getTemporaryDatabaseUrl } from './database';
+import { startPreviewServer } from './previewServer';
 import { buildServer, publishEditorialRecords, requireGo, SERVER_BINARY } from './serverCommand';
 import { waitUntilServing } from './waitUntilServing';
 
-export interface TemporaryStack {
+export interface StackUrls {
   serverUrl: string;
   previewUrl: string;
+}
+
+interface TemporaryStack extends StackUrls {
   stopStack(): Promise<void>;
 }
 
@@ -22,12 +21,8 @@ export async function startTemporaryStack(): Promise<TemporaryStack> {
   requireGo();
   buildServer();
   execSync('npm run build');
-  execSync('npx expo export dev --platform web', {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
 
-  const maintenanceUrl = process.env.TEST_DATABASE_URL ?? getDefaultDatabaseUrl('postgres');
-  const databaseUrl = replaceDatabaseName(maintenanceUrl, `groundtrack_test_${process.pid}`);
+  const databaseUrl = getTemporaryDatabaseUrl();
   const listenAddress = `127.0.0.1:${await getPort()}`;
   const serverUrl = `http://${listenAddress}`;
   const env = {
@@ -44,20 +39,14 @@ export async function startTemporaryStack(): Promise<TemporaryStack> {
   process.once('exit', () => server.kill());
   await waitUntilServing(`${serverUrl}/readyz`);
 
-  const { preview } = await import('vite');
-  const previewPort = await getPort();
-  const previewServer = await preview({
-    root: 'dev',
-    configFile: false,
-    preview: { host: '127.0.0.1', port: previewPort },
-  });
+  const previewServer = await startPreviewServer();
 
   return {
     serverUrl,
-    previewUrl: `http://127.0.0.1:${previewPort}`,
+    previewUrl: previewServer.url,
     async stopStack() {
       server.kill();
-      await previewServer.close();
+      await previewServer.stopServer();
       await dropDatabase(databaseUrl);
     },
   };
