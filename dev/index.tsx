@@ -1,4 +1,6 @@
 /** The browser preview: the real App, with stand-ins for the phone handed in as services. */
+import './preview/phoneSwitch.css';
+
 import { registerRootComponent } from 'expo';
 
 import { PhoneFrame } from './preview/PhoneFrame';

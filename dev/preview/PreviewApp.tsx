@@ -9,6 +9,7 @@ import type { SyncFeed } from '@/services/syncFeed';
 import { createPreviewServices } from './createPreviewServices';
 import { NotificationBanner } from './NotificationBanner';
 import { previewDevice } from './previewDevice';
+import { SystemBars } from './SystemBars';
 
 declare global {
   interface Window {
@@ -34,6 +35,7 @@ export function PreviewApp(): ReactNode {
     <SafeAreaProvider style={styles.root}>
       <SafeAreaInsetsContext value={insets}>
         <App services={services} />
+        <SystemBars insets={insets} />
         <NotificationBanner top={insets.top} />
       </SafeAreaInsetsContext>
     </SafeAreaProvider>
