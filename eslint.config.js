@@ -1,4 +1,5 @@
 const expoConfig = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** The layers of src/, from the top. A layer imports only itself and the layers below it. */
@@ -39,11 +40,13 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'test-results', 'src/models/generated']),
   expoConfig,
   {
+    plugins: { 'simple-import-sort': importSort },
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'max-lines': ['error', 300],
       'no-nested-ternary': 'error',
+      'simple-import-sort/imports': 'error',
     },
   },
   {
@@ -51,6 +54,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      // tsc checks namespace members, and this rule cannot see re-exported enums.
+      'import/namespace': 'off',
     },
   },
   {

@@ -19,6 +19,7 @@ const untranspiledPackages = [
   'pbf',
   'quick',
   'rbush',
+  'three',
 ];
 
 function createProject(platform) {
@@ -30,7 +31,14 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // three.js needs only its module syntax converted, which is far faster than the Expo preset.
+      '/three/build/': [
+        'babel-jest',
+        { configFile: false, compact: true, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiledPackages.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -42,8 +50,11 @@ function createProject(platform) {
 module.exports = {
   projects: [
     createProject('ios'),
-    // The prebuild tests cover both platforms in one run.
-    { ...createProject('android'), testPathIgnorePatterns: ['/node_modules/', '/test/prebuild/'] },
+    // The prebuild and website tests do not depend on the preset.
+    {
+      ...createProject('android'),
+      testPathIgnorePatterns: ['/node_modules/', '/test/prebuild/', '/website/'],
+    },
   ],
   testTimeout: 60_000,
 };
