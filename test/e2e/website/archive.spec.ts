@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
+import { buildEvent, buildFront } from '@test/builders';
 
 import { DAY_INDEX_PATH } from '@/models/apiRequests';
-import { buildEvent, buildFront } from '@test/builders';
 
 import {
   DESKTOP,

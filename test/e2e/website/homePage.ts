@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { buildEvent } from '@test/builders';
 
 import type { ReportedEvent } from '@/models/api';
-import { buildEvent } from '@test/builders';
 
 import { stubArchive } from './stubs';
 

@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-
 import { buildEvent, buildSource } from '@test/builders';
 
 import {
