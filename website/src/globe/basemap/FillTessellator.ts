@@ -1,10 +1,10 @@
 import earcut, { flatten, refine } from 'earcut';
 
-import { TILE_EXTENT, type TileId } from '@/constants/basemap';
+import type { TileId } from '@/constants/basemap';
 import type { Point } from '@/models/map/mercator';
 
 import { type GeometryData, packIndices } from './tileData';
-import { projectTilePoint } from './tileProjection';
+import { getMaxEdgeLength, projectTilePoint } from './tileProjection';
 
 interface Vertex extends Point {
   index: number;
@@ -18,8 +18,7 @@ export class FillTessellator {
   private readonly maxEdgeLength: number;
 
   constructor(private readonly tileId: TileId) {
-    // A chord's distance from the sphere, in pixels, is then the same at every zoom.
-    this.maxEdgeLength = (TILE_EXTENT / 40) * Math.SQRT2 ** tileId.z;
+    this.maxEdgeLength = getMaxEdgeLength(tileId);
   }
 
   /** rings is the outer ring, followed by its holes. */

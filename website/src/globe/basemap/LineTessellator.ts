@@ -4,7 +4,7 @@ import { TILE_EXTENT, type TileId } from '@/constants/basemap';
 import type { Point } from '@/models/map/mercator';
 
 import { type GeometryData, packIndices } from './tileData';
-import { projectTilePoint } from './tileProjection';
+import { getMaxEdgeLength, projectTilePoint } from './tileProjection';
 
 /** Two segments share their vertices when the cosine of the turn between them exceeds this. */
 const MIN_JOIN_COSINE = 0.4;
@@ -23,7 +23,8 @@ export class LineTessellator {
 
   constructor(private readonly tileId: TileId) {}
 
-  addLine(points: Point[], styleIndex: number, isDashed: boolean): void {
+  addLine(line: Point[], styleIndex: number, isDashed: boolean): void {
+    const points = subdivideLine(line, getMaxEdgeLength(this.tileId));
     const positions = points.map((point) => projectTilePoint(this.tileId, point));
     let incoming: Direction | undefined;
     let dashDistance = 0;
@@ -69,6 +70,19 @@ export class LineTessellator {
     const first = this.positions.length / 4 - 4;
     this.indices.push(first, first + 1, first + 2, first + 1, first + 2, first + 3);
   }
+}
+
+function subdivideLine(line: Point[], maxLength: number): Point[] {
+  return line.flatMap((start, index) => {
+    const end = line[index + 1] ?? start;
+    const [width, height] = [end.x - start.x, end.y - start.y];
+    const partCount = Math.ceil(Math.hypot(width, height) / maxLength);
+    if (partCount <= 1) return start;
+    return Array.from({ length: partCount }, (_, part) => ({
+      x: start.x + (width * part) / partCount,
+      y: start.y + (height * part) / partCount,
+    }));
+  });
 }
 
 function normalizeVector(x: number, y: number, z: number): Direction {

@@ -1,5 +1,5 @@
 /** What the camera frames for an event, a cluster, a front and a day. */
-import { Sphere } from 'three';
+import { Sphere, type Vector3 } from 'three';
 
 import type { FrontId } from '@/models/api';
 import { EARTH_RADIUS_KM } from '@/models/eventGeometry';
@@ -64,7 +64,7 @@ export function getDaySubject(models: EventModel[]): FrameSubject {
     : { points, minSpanKm: REGIONAL_SPAN_KM, pitch: ORBIT_PITCH, minDistance: ORBIT_DISTANCE };
 }
 
-function getModelPoints(models: EventModel[]): FrameSubject['points'] {
+function getModelPoints(models: EventModel[]): Vector3[] {
   return models
     .flatMap(({ markers, path }) => [
       ...markers,

@@ -17,7 +17,7 @@ const DIMMED_OPACITY = 0.3;
 /** With more events than this, each is drawn fainter, so that their sum stays readable. */
 const MAX_OPAQUE_EVENT_COUNT = 30;
 
-/** Draws paths and ground discs. The geometry is built once a day, and uniforms animate it. */
+/** Draws paths and ground discs. Their geometry changes only with the events; uniforms animate it. */
 export class EventLayer {
   readonly group = new Group();
   private readonly discMesh: ShaderMesh;

@@ -1,4 +1,4 @@
-import { type BufferGeometry, Vector3 } from 'three';
+import { type BufferGeometry, Vector3, Vector4 } from 'three';
 
 import { markerColors } from '@/constants/theme';
 import { EARTH_RADIUS_KM } from '@/models/eventGeometry';
@@ -28,13 +28,18 @@ interface Disc {
 /** Returns the glows, estimated areas and waves of models, for shaders/groundDisc.vert. */
 export function buildDiscGeometry(models: EventModel[]): BufferGeometry {
   const builder = new GeometryBuilder();
+  const markerCounts = countMarkersByPosition(models);
   for (const model of models) {
     for (const marker of model.markers) {
       const color = parseColor(markerColors[marker.type]);
+      // Many events share one estimated launch area, whose rings would add up to a solid disc.
+      const areaOpacity = 1 / Math.sqrt(markerCounts.get(getPositionKey(marker)) ?? 1);
       for (const { type, delayMs, durationMs, radiusPx } of listDiscs(model, marker)) {
         const isArea = type === DISC_TYPES.ESTIMATED_AREA;
         const position = isArea ? marker.position.clone().normalize() : marker.position;
-        const shape = new Vector3(type, radiusPx, isArea ? ESTIMATED_AREA_RADIUS : 0);
+        const shape = isArea
+          ? new Vector4(type, radiusPx, ESTIMATED_AREA_RADIUS, areaOpacity)
+          : new Vector4(type, radiusPx, 0, 1);
         const timing = new Vector3(model.index, marker.timeMs + delayMs, durationMs);
         builder.addStrip(
           QUAD_CORNERS.map((corner) => ({ position, corner, color, shape, timing })),
@@ -43,6 +48,18 @@ export function buildDiscGeometry(models: EventModel[]): BufferGeometry {
     }
   }
   return builder.buildGeometry();
+}
+
+function getPositionKey({ position }: Marker): string {
+  return position.toArray().join();
+}
+
+function countMarkersByPosition(models: EventModel[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const key of models.flatMap(({ markers }) => markers.map(getPositionKey))) {
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  return counts;
 }
 
 function listDiscs({ event, path, markers }: EventModel, marker: Marker): Disc[] {

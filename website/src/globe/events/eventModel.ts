@@ -15,7 +15,7 @@ import { convertToVector } from '../camera/sphere';
 import { buildTrajectory, type PathPoint, SEGMENTS_PER_LEG } from './trajectory';
 
 interface MarkerBase {
-  /** "Launch", "Ship". */
+  /** The display name of type, such as "Launch" or "Ship". */
   typeName: string;
   /** The place or hardware as the report names it. A launch site has none. */
   name: string;

@@ -5,7 +5,8 @@ in vec3 position;
 in vec2 corner;
 in vec3 color;
 // x: the disc's type. y: its least radius in pixels. z: its radius on the ground.
-in vec3 shape;
+// w: its opacity while its event is not focused.
+in vec4 shape;
 // x: the event's index. y: when the animation starts. z: its duration.
 in vec3 timing;
 
@@ -25,6 +26,7 @@ void main() {
 
   vCorner = corner;
   vColor = vec4(color, 1.0) * getEventOpacity(timing.x) * getVisibility(position);
+  if (!isFocused(timing.x)) vColor *= shape.w;
   vType = int(shape.x);
   vRadiusPx = radius / pixelSize;
   vProgress = clamp((getEventTimeMs(timing.x) - timing.y) / timing.z, 0.0, 1.0);

@@ -17,7 +17,7 @@ interface Fade {
 
 const FADE_DURATION_MS = 220;
 /** Spreads the rasterizing of a screen of labels over several frames. */
-const MAX_NEW_IMAGES_PER_FRAME = 14;
+const MAX_NEW_IMAGES_PER_FRAME = 8;
 
 /** Draws all markers and labels in one call, and fades each in and out as layouts change. */
 export class SymbolLayer {

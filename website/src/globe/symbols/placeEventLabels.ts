@@ -37,8 +37,8 @@ function getFocusLines(marker: Marker): TextLine[] {
   const heading: TextLine = {
     text: marker.typeName.toUpperCase(),
     weight: 600,
-    sizePx: 9.5,
-    letterSpacingPx: 1,
+    sizePx: 9,
+    letterSpacingPx: 1.2,
     color: HEADING_COLORS[marker.type],
   };
   const note: TextLine = {

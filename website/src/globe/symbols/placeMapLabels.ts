@@ -13,7 +13,7 @@ import type { TextStyle } from './text';
 /** The alpha suffixes rank names below the labels of events. */
 const LABEL_STYLES: Record<MapLabel['kind'], TextStyle> = {
   country: { weight: 600, sizePx: 9, letterSpacingPx: 1.6, color: mapColors.countryLabel },
-  sea: { weight: 500, sizePx: 10.5, letterSpacingPx: 1, color: mapColors.seaLabel },
+  sea: { weight: 500, sizePx: 11, letterSpacingPx: 1, color: mapColors.seaLabel },
   city: { weight: 500, sizePx: 11, color: `${mapColors.cityLabel}D8` },
   town: { weight: 500, sizePx: 10, color: `${mapColors.cityLabel}B0` },
 };
