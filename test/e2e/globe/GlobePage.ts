@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, test as baseTest } from '@playwright/test';
 
 import type { ReportedEvent } from '@/models/api';
 import {

@@ -73,6 +73,15 @@ test('shows launch, interception and impact one after another', async ({ globe }
   ]);
 });
 
+test('opens an event from its marker before its moment has come', async ({ globe, page }) => {
+  await globe.loadEvents(STRIKES);
+  await globe.seekReplay(entries[1]!.startMs);
+
+  await page.getByRole('group').click();
+
+  await expect.poll(() => globe.listTaps()).toEqual([['09:00']]);
+});
+
 test('removes later events when scrubbed backwards', async ({ globe }) => {
   await globe.loadEvents(STRIKES);
   await globe.seekReplay(entries[2]!.endMs);

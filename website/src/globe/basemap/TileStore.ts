@@ -4,8 +4,8 @@ import type { TileId } from '@/constants/basemap';
 import { getTileKey } from '@/models/map/tileGrid';
 
 import type { TileData, TileResponse } from './tileData';
-import { ROOT_TILE } from './tileHierarchy';
 import type { Tile } from './TileFactory';
+import { ROOT_TILE } from './tileHierarchy';
 
 /** The budget for tiles that are out of view. The GPU holds a second copy of each. */
 const MAX_CACHED_BYTE_COUNT = 7_000_000;

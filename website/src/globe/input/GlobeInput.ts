@@ -10,7 +10,7 @@ import { getClusterSubject, getFrontSubject } from '../camera/subjects';
 import type { EventModel } from '../events/eventModel';
 import type { SceneFrame } from '../SceneState';
 import { areMarkersApart, isMainCluster } from '../symbols/markerClusters';
-import type { SymbolLayout, TapTarget } from '../symbols/SymbolLayout';
+import { hasSymbolEntered, type SymbolLayout, type TapTarget } from '../symbols/SymbolLayout';
 import { attachGestures, getLocalPoint } from './gestures';
 import { handleKeyDown, KEYBOARD_HELP } from './keyboard';
 import { findTargetAt } from './tapTargets';
@@ -51,12 +51,12 @@ export class GlobeInput {
   applyFrame({ models, focusTimeMs }: SceneFrame, layout: SymbolLayout): void {
     const { camera } = this.options;
     this.models = models;
-    this.targets = layout.targets.filter(
-      ({ symbol }) => (symbol.entranceTimeMs ?? -Infinity) <= focusTimeMs,
-    );
+    this.targets = layout.targets;
     const isAtRest = camera.isAtRest && layout.view === camera.view;
     this.buttons.setBusy(!isAtRest);
-    if (isAtRest) this.buttons.setTargets(this.targets, camera.view);
+    if (!isAtRest) return;
+    const entered = layout.targets.filter(({ symbol }) => hasSymbolEntered(symbol, focusTimeMs));
+    this.buttons.setTargets(entered, camera.view);
   }
 
   private handleClick(event: MouseEvent): void {

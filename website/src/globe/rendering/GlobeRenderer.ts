@@ -14,7 +14,7 @@ import { ProjectileLayer } from '../symbols/ProjectileLayer';
 import { SymbolAtlas } from '../symbols/SymbolAtlas';
 import { SymbolLayer } from '../symbols/SymbolLayer';
 import type { SymbolLayout } from '../symbols/SymbolLayout';
-import { clearTextWidths, loadFonts } from '../symbols/text';
+import { clearTextWidths, EXTENDED_TEXT_PATTERN, loadFonts } from '../symbols/text';
 import { watchContextLoss } from './contextLoss';
 import { SharedUniforms } from './uniforms';
 
@@ -106,7 +106,7 @@ export class GlobeRenderer {
     this.scene.add(this.events.group, this.symbols.mesh, this.projectile.mesh);
     await loadFonts();
     this.areFontsLoaded = true;
-    document.fonts.addEventListener('loadingdone', () => this.redrawSymbols(), { signal });
+    document.fonts.addEventListener('loadingdone', () => this.handleFontLoad(), { signal });
     onChange();
   }
 
@@ -127,9 +127,18 @@ export class GlobeRenderer {
     if (!hasSameRatio) this.redrawSymbols();
   }
 
-  private redrawSymbols(): void {
+  private handleFontLoad(): void {
     clearTextWidths();
+    this.atlas.removeEntries(EXTENDED_TEXT_PATTERN);
+    this.requestLayout();
+  }
+
+  private redrawSymbols(): void {
     this.atlas.clearEntries();
+    this.requestLayout();
+  }
+
+  private requestLayout(): void {
     this.layoutScheduler.invalidateLayout();
     this.options.onChange();
   }

@@ -4,7 +4,7 @@ import type { Size } from '@/models/map/viewport';
 
 import { createCanvasContext, HALO_COLOR, HALO_WIDTH_PX } from './text';
 
-/** A marker or label. Images with equal keys look the same. */
+/** A marker or label. Images with equal keys look the same, and a key contains any text. */
 export interface SymbolImage extends Size {
   key: string;
   /** The origin of context is the image's centre, and its stroke is set to the halo. */
@@ -56,6 +56,13 @@ export class SymbolAtlas {
     this.entries.clear();
     this.cursor.set(0, 0);
     this.rowBottom = 0;
+  }
+
+  /** Has the images whose keys match keyPattern drawn again on their next use. */
+  removeEntries(keyPattern: RegExp): void {
+    for (const key of this.entries.keys()) {
+      if (keyPattern.test(key)) this.entries.delete(key);
+    }
   }
 
   private addImage(image: SymbolImage): void {

@@ -7,7 +7,7 @@ import { COMPLETED_TIME_MS } from '../SceneState';
 import fragmentShader from '../shaders/symbol.frag?raw';
 import vertexShader from '../shaders/symbol.vert?raw';
 import type { SymbolAtlas } from './SymbolAtlas';
-import type { MapSymbol } from './SymbolLayout';
+import { hasSymbolEntered, type MapSymbol } from './SymbolLayout';
 
 interface Fade {
   symbol: MapSymbol;
@@ -15,6 +15,9 @@ interface Fade {
   endOpacity: number;
 }
 
+/** Entrance times before and after every time that an event can have. */
+const PAST_TIME_MS = -COMPLETED_TIME_MS;
+const FUTURE_TIME_MS = 2 * COMPLETED_TIME_MS;
 const FADE_DURATION_MS = 220;
 /** Spreads the rasterizing of a screen of labels over several frames. */
 const MAX_NEW_IMAGES_PER_FRAME = 8;
@@ -96,10 +99,16 @@ export class SymbolLayer {
     const progress = this.getFadeProgress(nowMs);
     const fades = new Map<string, Fade>();
     for (const [key, { symbol, startOpacity, endOpacity }] of this.fades) {
-      const { entranceTimeMs = -Infinity, ...enteredSymbol } = symbol;
       const opacity = MathUtils.clamp(endOpacity, startOpacity - progress, startOpacity + progress);
-      if (opacity === 0 || entranceTimeMs > this.drawnFocusTimeMs) continue;
-      fades.set(key, { symbol: enteredSymbol, startOpacity: opacity, endOpacity: 0 });
+      if (opacity === 0) continue;
+      // The focus may have moved to another event, whose time must not animate this symbol.
+      const hasEntered = hasSymbolEntered(symbol, this.drawnFocusTimeMs);
+      const entranceTimeMs = hasEntered ? PAST_TIME_MS : FUTURE_TIME_MS;
+      fades.set(key, {
+        symbol: { ...symbol, entranceTimeMs },
+        startOpacity: opacity,
+        endOpacity: 0,
+      });
     }
     return fades;
   }
@@ -117,7 +126,7 @@ function buildSymbolGeometry(fades: Fade[], atlas: SymbolAtlas): BufferGeometry 
     const entry = atlas.getEntry(symbol.image);
     if (!entry) continue;
     const { size, uvBounds } = entry;
-    const { offset = { x: 0, y: 0 }, entranceTimeMs = -COMPLETED_TIME_MS } = symbol;
+    const { offset = { x: 0, y: 0 }, entranceTimeMs = PAST_TIME_MS } = symbol;
     const position = new Vector3().copy(symbol.position);
     const transition = new Vector3(startOpacity, endOpacity, entranceTimeMs);
     builder.addStrip(

@@ -15,7 +15,7 @@ export interface MapSymbol {
   /** From the projection of position to the centre of image. */
   offset?: Point;
   opacity?: number;
-  /** The focused event's time at which the symbol appears. Without it, it is always shown. */
+  /** Until the focused event reaches this time, the symbol is faint. */
   entranceTimeMs?: number;
 }
 
@@ -53,6 +53,10 @@ const PATH_MARGIN_PX = 2;
 export function getSymbolCenter({ position, offset }: MapSymbol, view: GlobeView): Point {
   const { x, y } = view.projectPoint(position);
   return { x: x + (offset?.x ?? 0), y: y + (offset?.y ?? 0) };
+}
+
+export function hasSymbolEntered({ entranceTimeMs }: MapSymbol, focusTimeMs: number): boolean {
+  return entranceTimeMs === undefined || entranceTimeMs <= focusTimeMs;
 }
 
 /** Returns symbol on each side of its anchor, which is its present centre, gapPx away from it. */

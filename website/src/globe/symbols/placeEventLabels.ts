@@ -3,7 +3,7 @@ import { colors, markerColors } from '@/constants/theme';
 import type { EventModel, Marker } from '../events/eventModel';
 import { createLabelImage, wrapText } from './labelImages';
 import { isMainCluster } from './markerClusters';
-import { type MarkerTarget, listPlacementsAround, type SymbolLayout } from './SymbolLayout';
+import { listPlacementsAround, type MarkerTarget, type SymbolLayout } from './SymbolLayout';
 import type { TextLine, TextStyle } from './text';
 
 const LOCATION_STYLE: TextStyle = { weight: 600, sizePx: 12, color: colors.text };

@@ -18,6 +18,9 @@ export interface TextLine extends TextStyle {
 export const HALO_COLOR = 'rgba(19, 22, 25, 0.78)';
 export const HALO_WIDTH_PX = 1.5;
 
+/** Matches text that may need a font subset other than Latin. */
+export const EXTENDED_TEXT_PATTERN = /[^ -ÿ]/;
+
 let measuringContext: CanvasRenderingContext2D | undefined;
 const textWidths = new LRUCache<string, number>({ max: 2000 });
 
