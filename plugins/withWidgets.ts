@@ -1,4 +1,4 @@
-import { cp } from 'node:fs/promises';
+import { appendFile, cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type ConfigPlugin, withDangerousMod, withPlugins } from 'expo/config-plugins';
@@ -9,6 +9,7 @@ import strings from '../src/locales/en/widgets.json';
 /** The shortest period that Android accepts. */
 const UPDATE_PERIOD_MS = 30 * 60_000;
 const IOS_FONT_DIRECTORY = 'targets/widgets/Fonts';
+const ROOM_KEEP_RULE = '-keep class * extends androidx.room.RoomDatabase { <init>(); }';
 
 const fonts = ['500Medium', '600SemiBold', '700Bold'].map(
   (weight): ResourcePath =>
@@ -70,12 +71,29 @@ const withIosWidgetFonts: ConfigPlugin = (config) =>
     },
   ]);
 
+/**
+ * Widget updates and background checks run on WorkManager, which creates its Room database by
+ * reflection at launch. Without ROOM_KEEP_RULE, R8 removes that constructor from a release build.
+ */
+const withWorkManagerKeepRule: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      const rulesPath = path.join(platformProjectRoot, 'app/proguard-rules.pro');
+      const rules = await readFile(rulesPath, 'utf8');
+      if (!rules.includes(ROOM_KEEP_RULE)) await appendFile(rulesPath, `\n${ROOM_KEEP_RULE}\n`);
+      return modConfig;
+    },
+  ]);
+
 /** Adds the iOS extension in targets/widgets and the three Android receivers. */
 const withWidgets: ConfigPlugin = (config) =>
   withPlugins(config, [
     '@bacons/apple-targets',
     withIosWidgetFonts,
     ['react-native-android-widget', { fonts, widgets }],
+    withWorkManagerKeepRule,
   ]);
 
 export default withWidgets;

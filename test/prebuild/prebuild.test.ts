@@ -155,6 +155,10 @@ describe('Android', () => {
     );
   });
 
+  test('R8 keeps the constructor of the WorkManager database', () => {
+    expect(readText('android/app/proguard-rules.pro')).toContain('RoomDatabase { <init>(); }');
+  });
+
   test('cloud backup is off', () => {
     expect(readManifest().application.allowBackup).toBe('false');
   });
