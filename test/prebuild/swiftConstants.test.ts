@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { colors, getSeverityColor, mapColors } from '@/constants/theme';
 import { SEVERITY_LEVELS } from '@/constants/vocabulary';
 import strings from '@/locales/en/widgets.json';
+import { HEADING_HEIGHT } from '@/models/widgets/widgetOutline';
 
 import { buildGlyphCatalog } from '../../scripts/widgetAssets/glyphCatalog';
 import { readConstants } from './swiftSource';
@@ -24,6 +25,10 @@ test('Theme.severityColors are the colours of the app', () => {
   expect(listHexColors(themeConstants.severityColors)).toEqual(
     SEVERITY_LEVELS.map(getSeverityColor),
   );
+});
+
+test('OutlineProjection.headingHeight is that of the app', () => {
+  expect(readConstants('OutlineProjection').headingHeight).toBe(String(HEADING_HEIGHT));
 });
 
 test.each(Object.entries(readConstants('Strings')))(

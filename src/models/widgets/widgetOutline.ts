@@ -7,9 +7,14 @@ import { coverWorldBox, type Size, type Viewport } from '../map/viewport';
 const PROJECTION_SIZE: Size = { width: 180, height: 180 };
 /** Keeps a dot on the edge of the bounding box inside the widget. */
 const FRONT_MARGIN = 8;
-/** A widget whose width divided by its height is in this range shows the whole front. */
-const MIN_ASPECT_RATIO = 0.65;
-const MAX_ASPECT_RATIO = 2.6;
+/** The paths extend around the front to these ratios of width to height. Beyond them it is cropped. */
+const MIN_ASPECT_RATIO = 0.6;
+const MAX_ASPECT_RATIO = 3;
+/** The least height of the paths divided by that of the front. The excess lies behind the heading. */
+const MIN_HEIGHT_RATIO = 1.5;
+
+/** The front is centred below this many points, so that the widget's heading covers no dot. */
+export const HEADING_HEIGHT = 30;
 
 /** A front and its surroundings, projected once for widgets of every size. */
 export interface WidgetOutline {
@@ -34,13 +39,15 @@ function buildWidgetOutline(bbox: BoundingBox): WidgetOutline {
   const viewport = {
     ...camera,
     width: Math.max(width, height * MAX_ASPECT_RATIO),
-    height: Math.max(height, width / MIN_ASPECT_RATIO),
+    height: Math.max(height * MIN_HEIGHT_RATIO, width / MIN_ASPECT_RATIO),
   };
   return { viewport, frontSize: { width, height }, paths: buildFrontOutlines(viewport) };
 }
 
-/** Returns the scale that fits the front into size, or a larger one if the paths must cover size. */
+/** Returns the scale that fits the front below the heading, or a larger one that covers size. */
 export function getOutlineScale({ viewport, frontSize }: WidgetOutline, size: Size): number {
-  const fitScale = Math.min(size.width / frontSize.width, size.height / frontSize.height);
-  return Math.max(fitScale, size.width / viewport.width, size.height / viewport.height);
+  const { width, height } = size;
+  const fitScale = Math.min(width / frontSize.width, (height - HEADING_HEIGHT) / frontSize.height);
+  const coverScale = Math.max(width / viewport.width, (height + HEADING_HEIGHT) / viewport.height);
+  return Math.max(fitScale, coverScale);
 }

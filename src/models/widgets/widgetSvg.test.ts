@@ -6,7 +6,7 @@ import { getSeverityColor } from '@/constants/theme';
 import { SAMPLE_FRONTS } from '../../../dev/samples/sampleFronts';
 import { EVENT_KINDS, type ReportedEvent } from '../api';
 import type { BoundingBox } from '../eventGeometry';
-import { getWidgetOutline } from './widgetOutline';
+import { getWidgetOutline, HEADING_HEIGHT } from './widgetOutline';
 import { buildBadgeSvg, buildMapSvg } from './widgetSvg';
 
 const RED_SEA_BBOX: BoundingBox = [36, 10, 53, 22];
@@ -36,6 +36,14 @@ describe.each(SAMPLE_FRONTS)('$name', ({ bbox }) => {
 
     expect(findDot(buildEvent({ impact: { lat: north, lon: west } }), bbox, size)).toBeDefined();
     expect(findDot(buildEvent({ impact: { lat: south, lon: east } }), bbox, size)).toBeDefined();
+  });
+
+  test.each(SIZES)('keeps the northern edge below the heading at $width × $height', (size) => {
+    const [west, , , north] = bbox;
+
+    const dot = findDot(buildEvent({ impact: { lat: north, lon: west } }), bbox, size);
+
+    expect(dot.cy - dot.r).toBeGreaterThan(HEADING_HEIGHT);
   });
 });
 

@@ -6,8 +6,8 @@ import { colors, getSeverityColor, mapColors } from '@/constants/theme';
 
 import type { EventKind, ReportedEvent } from '../api';
 import { type EventDot, projectEventDots } from '../map/frontMap';
-import type { Size } from '../map/viewport';
-import { getOutlineScale, type WidgetOutline } from './widgetOutline';
+import { alignCamera, type Size } from '../map/viewport';
+import { getOutlineScale, HEADING_HEIGHT, type WidgetOutline } from './widgetOutline';
 
 const BADGE_PADDING = 7;
 
@@ -19,9 +19,10 @@ function buildDocument({ width, height }: Size, elements: string[]): string {
 export function buildMapSvg(outline: WidgetOutline, events: ReportedEvent[], size: Size): string {
   const { viewport, paths } = outline;
   const scale = getOutlineScale(outline, size);
-  const left = (size.width - viewport.width * scale) / 2;
-  const top = (size.height - viewport.height * scale) / 2;
-  const scaledViewport = { ...viewport, ...size, zoom: viewport.zoom + Math.log2(scale) };
+  const center = { x: size.width / 2, y: (size.height + HEADING_HEIGHT) / 2 };
+  const left = center.x - (viewport.width * scale) / 2;
+  const top = center.y - (viewport.height * scale) / 2;
+  const camera = alignCamera(viewport, center, viewport.zoom + Math.log2(scale), size);
   const borderStyle = `fill="none" stroke="${mapColors.border}" stroke-opacity="0.5" stroke-width="${0.7 / scale}" stroke-linejoin="round"`;
   return buildDocument(size, [
     `<rect width="${size.width}" height="${size.height}" fill="${mapColors.ocean}"/>`,
@@ -31,7 +32,7 @@ export function buildMapSvg(outline: WidgetOutline, events: ReportedEvent[], siz
     buildPath(paths.borders, borderStyle),
     buildPath(paths.disputedBorders, `${borderStyle} stroke-dasharray="2 2"`),
     '</g>',
-    ...projectEventDots(events, scaledViewport).map(buildDot),
+    ...projectEventDots(events, { ...camera, ...size }).map(buildDot),
   ]);
 }
 
