@@ -9,7 +9,7 @@ interface MapFrameProps extends Pick<ViewProps, 'children' | 'onLayout' | 'testI
   scene: EventSceneProps;
 }
 
-/** The root of a 2D map. Without scene.onTapEvents it is one image that takes no touch. */
+/** The root of a 2D map. Without scene.onTapEvents it is one image to a screen reader. */
 export function MapFrame({ scene, ...viewProps }: MapFrameProps): ReactNode {
   const { t } = useTranslation('globe');
   if (scene.onTapEvents) return <View {...viewProps} style={styles.map} />;
@@ -20,12 +20,11 @@ export function MapFrame({ scene, ...viewProps }: MapFrameProps): ReactNode {
       accessible
       role="img"
       aria-label={t('map.picture', { title })}
-      style={[styles.map, styles.inert]}
+      style={styles.map}
     />
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', backgroundColor: mapColors.ocean },
-  inert: { pointerEvents: 'none' },
 });

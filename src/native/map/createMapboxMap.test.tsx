@@ -129,3 +129,9 @@ test('keeps the logo and the attribution above the bottom inset', async () => {
   expect(logoPosition.bottom).toBeGreaterThan(200);
   expect(attributionPosition.bottom).toBeGreaterThan(200);
 });
+
+test('a still map lets touches reach the attribution button', async () => {
+  await renderMap();
+
+  expect(screen.getByTestId('mapbox-map')).not.toHaveStyle({ pointerEvents: 'none' });
+});
