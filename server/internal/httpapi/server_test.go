@@ -4,6 +4,7 @@ import (
 	"io"
 	"net"
 	"strings"
+	"sync"
 	"testing"
 	"testing/fstest"
 	"testing/synctest"
@@ -42,7 +43,10 @@ func openRequest(t *testing.T) net.Conn {
 	t.Helper()
 	listener := make(fakeListener)
 	handler := newHandler(nil, fstest.MapFS{"large.txt": {Data: []byte(largeFile)}})
-	go func() { assert.NoError(t, httpapi.Serve(t.Context(), listener, handler)) }()
+	var serving sync.WaitGroup
+	serving.Go(func() { assert.NoError(t, httpapi.Serve(t.Context(), listener, handler)) })
+	// Shutdown polls on a timer, and synctest's clock stops when the test has returned.
+	t.Cleanup(serving.Wait)
 	client, server := net.Pipe()
 	listener <- server
 	_, err := io.WriteString(client, "GET /large.txt HTTP/1.1\r\nHost: localhost\r\n\r\n")
