@@ -4,6 +4,7 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"os"
 	"os/signal"
@@ -47,7 +48,11 @@ func openStore(ctx context.Context) (*postgres.Store, error) {
 	if databaseURL == "" {
 		return nil, errors.New("DATABASE_URL is required, such as postgres://user:password@localhost:5432/groundtrack")
 	}
-	return postgres.Open(ctx, databaseURL)
+	store, err := postgres.Open(ctx, databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("open DATABASE_URL: %w", err)
+	}
+	return store, nil
 }
 
 // runWithStore adapts run to cobra's RunE, with a store that is open for the duration of the call.

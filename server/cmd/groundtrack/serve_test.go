@@ -72,6 +72,7 @@ func TestServeNamesInvalidVariable(t *testing.T) {
 
 	for expected, variables := range map[string][]string{
 		"DATABASE_URL is required":                       {"DATABASE_URL="},
+		"open DATABASE_URL":                              {"DATABASE_URL=groundtrack"},
 		"open LISTEN_ADDRESS":                            {"LISTEN_ADDRESS=8080"},
 		"WEBSITE_DIRECTORY must hold the built website":  {"WEBSITE_DIRECTORY=missing"},
 		"PUBLIC_URL must be an origin":                   {"PUBLIC_URL=groundtrack.example"},

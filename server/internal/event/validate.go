@@ -80,6 +80,10 @@ func (v *validator) checkEventID(id string) {
 func (v *validator) checkEventTimes(e Event) {
 	v.checkTime("occurredAt", e.OccurredAt, ArchiveStart)
 	v.checkTime("reportedAt", e.ReportedAt, ArchiveStart)
+	// Dates are compared, not times, because occurredAt can be an approximation.
+	if !e.ReportedAt.IsZero() && e.ReportedAt.UTC().Format(time.DateOnly) < e.Date() {
+		v.addError("reportedAt", "must not be before the UTC date of occurredAt, "+e.Date(), e.ReportedAt.Format(time.RFC3339))
+	}
 	if !e.UpdatedAt.IsZero() {
 		v.checkTime("updatedAt", e.UpdatedAt, ArchiveStart)
 	}

@@ -57,6 +57,7 @@ func TestValidateNamesTheInvalidField(t *testing.T) {
 		"severity 6":         {func(e *event.Event) { e.Severity = 6 }, "severity"},
 		"future time":        {func(e *event.Event) { e.ReportedAt = now.Add(time.Hour) }, "reportedAt"},
 		"time before 2024":   {func(e *event.Event) { e.OccurredAt = occurredAt.AddDate(-1, 0, 0) }, "occurredAt"},
+		"earlier report":     {func(e *event.Event) { e.ReportedAt = occurredAt.AddDate(0, 0, -1) }, "reportedAt"},
 		"blank title":        {func(e *event.Event) { e.Title = " " }, "title"},
 		"long title":         {func(e *event.Event) { e.Title = strings.Repeat("я", 121) }, "title"},
 		"casualty figure":    {func(e *event.Event) { e.Title = "Strike kills 12" }, "title"},
