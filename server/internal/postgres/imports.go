@@ -13,7 +13,6 @@ import (
 const unlockTimeout = 5 * time.Second
 
 // ApplyImport stores the validated events, removals and state of batch in one transaction.
-// A nil value in batch.State deletes its key.
 func (s *Store) ApplyImport(ctx context.Context, batch event.ImportBatch) (event.ImportCounts, error) {
 	var counts event.ImportCounts
 	err := s.runWrite(ctx, func(tx pgx.Tx) error {
@@ -42,10 +41,6 @@ func (s *Store) ApplyImport(ctx context.Context, batch event.ImportBatch) (event
 func saveImportState(ctx context.Context, tx pgx.Tx, origin event.Origin, state map[string]json.RawMessage) error {
 	batch := &pgx.Batch{}
 	for key, value := range state {
-		if value == nil {
-			batch.Queue(`DELETE FROM import_state WHERE origin = $1 AND key = $2`, origin, key)
-			continue
-		}
 		batch.Queue(`
 			INSERT INTO import_state (origin, key, value) VALUES ($1, $2, $3)
 			ON CONFLICT (origin, key) DO UPDATE SET value = excluded.value`, origin, key, value)

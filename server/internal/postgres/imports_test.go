@@ -78,8 +78,8 @@ func TestFailedImportStoresNothing(t *testing.T) {
 func TestImportStateIsMergedByKey(t *testing.T) {
 	t.Parallel()
 	store := postgrestest.NewStore(t)
-	saveState(t, store, event.OriginEODI, map[string]json.RawMessage{"kept": []byte(`1`), "updated": []byte(`2`), "deleted": []byte(`3`)})
-	saveState(t, store, event.OriginEODI, map[string]json.RawMessage{"updated": []byte(`{"b":1,"a":2}`), "deleted": nil})
+	saveState(t, store, event.OriginEODI, map[string]json.RawMessage{"kept": []byte(`1`), "updated": []byte(`2`)})
+	saveState(t, store, event.OriginEODI, map[string]json.RawMessage{"updated": []byte(`{"b":1,"a":2}`)})
 
 	actual, err := store.LoadImportState(t.Context(), event.OriginEODI)
 
