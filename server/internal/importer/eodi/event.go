@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"maps"
-	"math"
 	"slices"
 	"time"
 
@@ -122,7 +121,7 @@ func locateLaunch(c *claim, interception *event.Position) *event.Position {
 	area := areas[0]
 	if interception != nil {
 		area = slices.MinFunc(areas, func(a, b location) int {
-			return cmp.Compare(estimateDistance(a, *interception), estimateDistance(b, *interception))
+			return cmp.Compare(a.measureDistanceKm(*interception), b.measureDistanceKm(*interception))
 		})
 	}
 	description := "Reported launch area: " + area.name
@@ -132,9 +131,8 @@ func locateLaunch(c *claim, interception *event.Position) *event.Position {
 	return &event.Position{Lat: area.lat, Lon: area.lon, Estimated: true, Description: description}
 }
 
-// estimateDistance returns the equirectangular distance in degrees of latitude.
-func estimateDistance(from location, to event.Position) float64 {
-	return math.Hypot(from.lat-to.Lat, (from.lon-to.Lon)*math.Cos(to.Lat*math.Pi/180))
+func (l location) measureDistanceKm(to event.Position) float64 {
+	return event.MeasureDistanceKm(event.Position{Lat: l.lat, Lon: l.lon}, to)
 }
 
 func listLaunchers(c *claim) []event.Hardware {

@@ -23,10 +23,10 @@ const (
 var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 	{scopeNone, `
 		as well as; such as; as many as; as a result of; shortly|just? after|before midnight|dawn|noon; known|identified|described as
-		which also|reportedly? kill(s/ed)|injure(s/d)|wound(s/ed)|damage(s/d)|destroy(s/ed)|hit(s)|struck|cause(s/d)
+		which also|reportedly? kill(s/ed)|injure(s/d)|wound(s/ed)|damage(s/d)|destroy(s/ed)|hit(s)|struck|penetrated|cause(s/d)
 		which is|are|was|were all|successfully? intercepted|shot|downed|killed|injured; which targeted
 		which had|has|was|were been? fired|launched; as it|they was|were? attempt(s/ed/ing)|tries|tried|transit(s/ed/ing)|sail(s/ed/ing)
-		as … was|were transiting`},
+		as … was|were transiting; as|while they|he|she was|were; who open(s/ed) fire`},
 	{scopeSentence, `
 		in|a an? apparent? response|retaliation|revenge|reprisal to|for|of|over|against; as a? response|retaliation|revenge
 		in a? violation|continuation|breach of; violating; despite; ahead of; as part of; in an? effort|attempt|bid|order to|at
@@ -34,7 +34,7 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 		,|and warning|adding|ending|threatening|calling; triggering|activating|with|triggers air? raid? sirens
 		a|#|several|few? day(s)|hour(s)|week(s)|month(s)|shortly|just after|before; since; aimed at|to; aiming; intending
 		for the first|second|third|fourth|fifth|# time in #|a|over|days|weeks|months|years
-		to avoid|prevent|foil|thwart|deter|counter|protect|defend; , with # missiles … since
+		forcing … to; to avoid|prevent|foil|thwart|deter|counter|protect|defend; , with # missiles … since
 		in one? of? the|its|their largest|deadliest|heaviest|biggest|worst|first|most|deepest`},
 	{scopeAfterAction, `after; following; as; amid; amidst; before; where; although; though; due to; because`},
 	{scopeOtherClause, `
@@ -43,7 +43,7 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 		that the|it|they|officials … say(s)|said|accused|claim(s)`},
 	{scopeAside, `
 		who; whom; whose; which; according to; responsible for; accused|suspected of; involved in
-		that had|took|participated|allegedly|violated|invaded|infiltrated|abducted|kidnapped|held|served|planned
+		that had|took|participated|allegedly|violated|invaded|infiltrated|abducted|kidnapped|held|served|planned; that was|were being? prepared|preparing|ready to
 		bound for; en route to; heading|headed|traveling|travelling|sailing to|from|for`},
 })
 
@@ -97,7 +97,7 @@ func namesAction(tokens tokenList) bool {
 		}
 	}
 	return slices.ContainsFunc(weapons.findAll(tokens), func(found match[weapon]) bool {
-		return !explosions.startsAt(tokens, found.start)
+		return !explosions.startsAt(tokens, found.start) && !installations.startsAt(tokens, found.end)
 	})
 }
 

@@ -1,5 +1,7 @@
 package extract
 
+import "strings"
+
 const (
 	monthNames   = `january|february|march|april|may|june|july|august|september|october|november|december`
 	weekdayNames = `monday|tuesday|wednesday|thursday|friday|saturday|sunday`
@@ -71,19 +73,22 @@ func (r *report) isCumulativeToll() bool {
 	return casualtyVerbs.startsAt(r.lead, r.predicate.start) && findMaxCount(numbers, r.getPatientPhrase()) >= minCumulativeToll
 }
 
-// isUnspecific reports whether the action has neither location nor target. Most misread items are of this kind.
+var earlierActions = newPhraseSet(`in|during|following|after|of the ` + attackNouns + `|operation`)
+
+// continuesEarlierItem reports whether the item adds a detail to "the attack" of another item, which names the site.
+func (r *report) continuesEarlierItem() bool {
+	return earlierActions.occursIn(r.getClause()) && !r.namesLocation()
+}
+
+// isUnspecific reports whether the item gives nothing for a title to say but "Attack".
 func (r *report) isUnspecific() bool {
-	if len(r.candidates) > 0 || r.findLocality(nil) != nil {
-		return false
-	}
-	switch r.predicate.value {
-	case actionIntercept:
-		return false
-	case actionAdvance:
-		return true
-	default:
-		return r.target.class == targetNone
-	}
+	namesParty := r.attacker != nil || r.speaker != nil
+	namesTarget := r.target.class != targetNone || len(r.findDownedAircraft()) > 0
+	return strings.HasPrefix(r.weapon.noun, "attack") && !namesParty && !namesTarget && !r.namesLocation()
+}
+
+func (r *report) namesLocation() bool {
+	return len(r.candidates) > 0 || r.findLocality(nil) != nil
 }
 
 // isStatistic tells a running total from a new action that sets a record, "the largest since the start of the war".

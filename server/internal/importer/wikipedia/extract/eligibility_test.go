@@ -55,6 +55,7 @@ func TestBuildEventSkipsActionsOtherThanFighting(t *testing.T) {
 		{"protest", "Ten people are injured in clashes at a protest in [[Haifa]], Israel."},
 		{"prisoners", "Ukrainian forces capture 30 Russian soldiers near [[Sumy]]."},
 		{"escort", "Ukrainian jets intercept a Russian aircraft over the [[Black Sea]]."},
+		{"reopening", "A bridge is reopened by Russian officials after a charge detonated."},
 		{"anniversary", "The war between the Sudanese army and the RSF enters its third year."},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -73,6 +74,7 @@ func TestBuildEventSkipsFollowUps(t *testing.T) {
 		{"running total", "Israeli strikes have killed 90 people in [[Lebanon]] since the ceasefire."},
 		{"period total", "Shelling kills 300 people in [[El Fasher]], Sudan, in two months."},
 		{"war total", "More than 20,000 people have been killed by Israeli strikes in Gaza."},
+		{"detail of another item", "Officials say that nine guards were also killed during the raid."},
 		{"undated death", "Israel says it has killed a Hamas commander."},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -83,10 +85,22 @@ func TestBuildEventSkipsFollowUps(t *testing.T) {
 	}
 }
 
-func TestBuildEventSkipsActionWithoutLocationOrTarget(t *testing.T) {
+func TestBuildEventAcceptsActionWithoutLocationOrTarget(t *testing.T) {
 	_, actual := extractEvent(parseItem(t, "Israeli strikes kill four people."))
 
+	assert.Equal(t, extract.NotSkipped, actual)
+}
+
+func TestBuildEventSkipsAttackWithoutPartyWeaponTargetOrLocation(t *testing.T) {
+	_, actual := extractEvent(parseItem(t, "Four people are killed in an attack.", frontTopic))
+
 	assert.Equal(t, extract.SkipUnspecific, actual)
+}
+
+func TestBuildEventReadsNoVerbInHyphenatedCompound(t *testing.T) {
+	_, actual := extractEvent(parseItem(t, "A high-rise block is hit by an Israeli airstrike in [[Sidon]]."))
+
+	assert.Equal(t, extract.NotSkipped, actual)
 }
 
 func TestBuildEventSkipsUncitedItem(t *testing.T) {

@@ -29,7 +29,7 @@ const (
 	SkipOtherConflict SkipReason = "other conflict"
 	SkipFollowUp      SkipReason = "follow-up or statistic"
 	SkipNoAction      SkipReason = "no physical action"
-	SkipUnspecific    SkipReason = "no location or target"
+	SkipUnspecific    SkipReason = "no detail for a title"
 )
 
 // ListLocationTitles returns the articles whose geotags BuildEvent can use for item, or nil when item is not an event.

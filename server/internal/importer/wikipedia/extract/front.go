@@ -44,8 +44,10 @@ var (
 		event.FrontIsraelIran: newPhraseSet(`
 			jaish|jaysh ul|al adl; baluchestan insurgency; islamic state; isis; isil; antisemitism|antisemitic; synagogue in
 			somali pirates; piracy; terrorism in the? united|australia|germany|france|europe`),
-		event.FrontRedSea:    newPhraseSet(`southern transitional council; stc; al qaeda; islamic state; southern yemen|hadhramaut offensive; pirates`),
-		event.FrontSudan:     newPhraseSet(`abyei; in|,|of south sudan; south sudanese state; south sudan people 's`),
+		event.FrontRedSea: newPhraseSet(`southern transitional council; stc; al qaeda; islamic state; southern yemen|hadhramaut offensive; pirates`),
+		event.FrontSudan: newPhraseSet(`
+			in|,|of northern|eastern|western|central? south sudan; south sudan people? 's; south sudanese state|county|region|capital|city|town|village
+			abyei|jonglei|warrap|ruweng|equatoria; unity|lakes state; upper nile; bahr el|al ghazal`),
 		event.FrontSahel:     newPhraseSet(`nigeria(n); borno; benin; togo`),
 		event.FrontEastCongo: newPhraseSet(`mobondo`),
 	}

@@ -36,6 +36,8 @@ func TestBuildEventSkipsOtherConflicts(t *testing.T) {
 		{"Somalia", "Somali civil war", "A car bomb explodes in Mogadishu."},
 		{"South Sudan topic", "Violence in South Sudan", "Gunmen attack a village."},
 		{"South Sudan location", "Sudanese nomadic conflicts", "Gunmen attack a village in South Sudan."},
+		{"South Sudanese state alone", "Sudanese nomadic conflicts", "Gunmen raid a cattle camp in Unity State."},
+		{"part of South Sudan", "Sudanese nomadic conflicts", "Gunmen attack a village in northern South Sudan."},
 		{"Nigeria", "War in the Sahel", "Militants attack a Nigerian army base."},
 		{"Niger State", "Bandit conflict", "Gunmen attack a village in Niger State."},
 	} {

@@ -9,13 +9,13 @@ import (
 	"groundtrack/server/internal/event"
 )
 
-func TestHardwarePlacesDefendingShipAtInterception(t *testing.T) {
+func TestDefendingShipIsAtInterception(t *testing.T) {
 	actual := requireEvent(t, "{{USS|Example|DDG-1|6}} shoots down a Houthi drone over the [[Red Sea]].").Hardware
 
 	assert.Equal(t, []event.Hardware{{Type: event.HardwareShip, Label: "USS Example", Lat: 22, Lon: 38, Estimated: true}}, actual)
 }
 
-func TestHardwarePlacesFiringLauncherAtLaunch(t *testing.T) {
+func TestFiringLauncherIsAtLaunch(t *testing.T) {
 	actual := requireEvent(t, "A Russian Iskander missile hits [[Kharkiv]], Ukraine.")
 
 	require.NotNil(t, actual.Launch)
@@ -25,7 +25,7 @@ func TestHardwarePlacesFiringLauncherAtLaunch(t *testing.T) {
 	}}, actual.Hardware)
 }
 
-func TestHardwarePlacesStruckBatteryAtImpact(t *testing.T) {
+func TestStruckBatteryIsAtImpact(t *testing.T) {
 	actual := requireEvent(t, "Ukrainian drones destroy a Russian S-400 battery in [[Ryazan]].").Hardware
 
 	assert.Equal(t, []event.Hardware{{

@@ -50,9 +50,9 @@ func (r *locatedReport) buildLaunch(destination *event.Position) *event.Position
 		return nil
 	}
 	launch := slices.MinFunc(origin.areas, func(a, b launchArea) int {
-		return cmp.Compare(measureDistanceKm(a.buildPosition(), *destination), measureDistanceKm(b.buildPosition(), *destination))
+		return cmp.Compare(event.MeasureDistanceKm(a.buildPosition(), *destination), event.MeasureDistanceKm(b.buildPosition(), *destination))
 	}).buildPosition()
-	if distanceKm := measureDistanceKm(launch, *destination); !r.isPlausibleRange(distanceKm) {
+	if distanceKm := event.MeasureDistanceKm(launch, *destination); !r.isPlausibleRange(distanceKm) {
 		return nil
 	}
 	return &launch

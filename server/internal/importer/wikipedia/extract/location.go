@@ -2,7 +2,6 @@ package extract
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"groundtrack/server/internal/event"
@@ -88,7 +87,7 @@ func (r *report) isOutside(inner, outer location) bool {
 	if !ok || marker.end != outer.start || !isArea || inner.scale > scaleTown || inner.geotag == nil || outer.geotag == nil {
 		return false
 	}
-	return measureDistanceKm(inner.buildPosition(), outer.buildPosition()) > limitKm
+	return event.MeasureDistanceKm(inner.buildPosition(), outer.buildPosition()) > limitKm
 }
 
 // selectLocation returns the most specific location, the first among equals, or nil.
@@ -121,11 +120,4 @@ func (l location) buildPosition() event.Position {
 		position.Description += "; exact site not reported"
 	}
 	return position
-}
-
-func measureDistanceKm(a, b event.Position) float64 {
-	const earthRadiusKm, radiansPerDegree = 6371, math.Pi / 180
-	latA, latB := a.Lat*radiansPerDegree, b.Lat*radiansPerDegree
-	cosine := math.Sin(latA)*math.Sin(latB) + math.Cos(latA)*math.Cos(latB)*math.Cos((a.Lon-b.Lon)*radiansPerDegree)
-	return earthRadiusKm * math.Acos(min(1, cosine))
 }

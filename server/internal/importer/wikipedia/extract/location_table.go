@@ -55,6 +55,7 @@ type knownName struct {
 var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"southern Lebanon", scaleRegion, "Nabatieh Governorate"}, `south(ern/western/eastern) lebanon`},
 	{knownName{"eastern Lebanon", scaleRegion, "Beqaa Valley"}, `eastern|northeastern lebanon`},
+	{knownName{"southern Syria", scaleRegion, "Daraa Governorate"}, `south(ern/western) syria`},
 	{knownName{"northern Israel", scaleRegion, "Northern District (Israel)"}, `north(ern) israel`},
 	{knownName{"central Israel", scaleRegion, "Central District (Israel)"}, `central israel`},
 	{knownName{"southern Israel", scaleRegion, "Southern District (Israel)"}, `south(ern) israel`},
@@ -98,6 +99,8 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"UAE", scaleSmallCountry, "United Arab Emirates"}, `united arab emirates; uae`},
 
 	{knownName{"Yemen", scaleCountry, ""}, `houthi controlled|held territory? of? yemen`},
+	{knownName{"Iran", scaleCountry, ""}, `iranian territory|airspace`},
+	{knownName{"Russia", scaleCountry, ""}, `russian territory|airspace`},
 	{knownName{"DR Congo", scaleCountry, ""}, `democratic republic of the? congo; dr congo; drc`},
 	{knownName{"", scaleCountry, ""}, `
 		ukraine|russia|belarus|poland|romania|moldova|latvia|bulgaria|hungary|slovakia|kazakhstan|azerbaijan|turkey

@@ -162,8 +162,8 @@ func (r *locatedReport) isInterceptionSite(found location) bool {
 		return r.outcome == outcomeIntercepted
 	}
 	before := r.lead[:found.start]
-	verbs := interceptionWords.findAll(before)
-	return len(verbs) > 0 && !hitWords.occursIn(before[verbs[len(verbs)-1].end:]) &&
+	interceptions := interceptionWords.findAll(before)
+	return len(interceptions) > 0 && !hitWords.occursIn(before[interceptions[len(interceptions)-1].end:]) &&
 		(found.relation == relationOver || r.predicate.value != actionOutcome)
 }
 

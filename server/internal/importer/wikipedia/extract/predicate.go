@@ -104,7 +104,7 @@ func findReportedAction(lead tokenList, subjectStart int, isComplete bool) (pred
 // isNoun tells "Israeli strikes on Tyre kill…" from "Israel strikes Tyre".
 func isNoun(lead tokenList, verb match[action]) bool {
 	if verb.value == actionNone {
-		return false
+		return lead.getToken(verb.start - 1).isHyphenated // The second part of a compound, such as "high-rise".
 	}
 	if verb.end-verb.start > 1 {
 		return false

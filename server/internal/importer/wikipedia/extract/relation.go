@@ -51,7 +51,7 @@ var (
 	// partitives limit the action to a part of the location: "captures a district of Chasiv Yar".
 	partitives = newPhraseSet(`
 		area(s)|district(s)|part(s)|neighborhood(s)|neighbourhood(s)|suburb(s)|centre|center|side(s)|section|quarter|airport(s) of
-		airspace|waters|most|much|heart|zone|sector|rest of`)
+		airspace|waters|most|much|heart|zone|sector|rest|building(s) of; entrance(s) to`)
 )
 
 // findRelation walks back from a mention to the word that governs it. It passes adjectives, commas and other names,

@@ -60,7 +60,7 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 		return nil, SkipNoAction
 	}
 	r.candidates = r.listCandidates()
-	if r.isUndatedDeath() || r.isCumulativeToll() {
+	if r.isUndatedDeath() || r.isCumulativeToll() || r.continuesEarlierItem() {
 		return nil, SkipFollowUp
 	}
 	if r.isUnspecific() {

@@ -1,6 +1,10 @@
 package extract
 
-import "strings"
+import (
+	"strings"
+
+	"groundtrack/server/internal/event"
+)
 
 var (
 	// narrowingMarkers lead from the whole area of an action to one site in it.
@@ -57,7 +61,7 @@ const maxTownRadiusKm = 8
 
 func isSameSite(a, b location) bool {
 	isFacilityInTown := a.scale != b.scale && a.geotag != nil && b.geotag != nil &&
-		measureDistanceKm(a.buildPosition(), b.buildPosition()) <= maxTownRadiusKm
+		event.MeasureDistanceKm(a.buildPosition(), b.buildPosition()) <= maxTownRadiusKm
 	return isFacilityInTown || strings.Contains(a.name, b.name) || strings.Contains(b.name, a.name)
 }
 

@@ -105,6 +105,7 @@ func (r *locatedReport) formatLocationName() string {
 var conflictNames = newPhraseTable([]phraseRow[string]{
 	{"the Gaza war", `gaza war; israel hamas war`},
 	{"the Israel–Hezbollah conflict", `israel hezbollah conflict; hezbollah israel conflict; lebanon war`},
+	{"the Israeli–Palestinian conflict", `israeli palestinian conflict`},
 	{"the Iran war", `iran war; twelve day war; iran israel war`},
 	{"the Russia–Ukraine war", `invasion of ukraine; russo ukrainian war`},
 	{"the Red Sea crisis", `red sea crisis`},

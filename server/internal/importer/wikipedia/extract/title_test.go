@@ -86,6 +86,17 @@ func TestTitleNamesAttackerOnlyWhenStated(t *testing.T) {
 	}
 }
 
+func TestTitleOmitsTargetThatWasNotAttacked(t *testing.T) {
+	for _, test := range []struct{ name, markup string }{
+		{"intended target of the destroyed weapon", "US strikes destroy missiles in [[Taiz]], Yemen, that were being prepared to fire at a hospital."},
+		{"consequence", "US strikes hit [[Taiz]], Yemen, forcing residents to shelter at a hospital."},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			assert.NotContains(t, requireEvent(t, test.markup, "Red Sea crisis").Title, "hospital")
+		})
+	}
+}
+
 func TestTitleDropsTargetToFitLengthLimit(t *testing.T) {
 	actual := requireEvent(t, "Ukraine says a Russian ballistic missile hit a residential building in [[Kharkiv]].")
 

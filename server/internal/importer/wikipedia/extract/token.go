@@ -117,34 +117,34 @@ func (t token) parseCount() int {
 }
 
 // getToken returns the token at index, or the zero token when index is out of range.
-func (p tokenList) getToken(index int) token {
-	if index < 0 || index >= len(p) {
+func (l tokenList) getToken(index int) token {
+	if index < 0 || index >= len(l) {
 		return token{}
 	}
-	return p[index]
+	return l[index]
 }
 
-// sliceTokens returns p[start:end] with both bounds clamped to the tokenList.
-func (p tokenList) sliceTokens(start, end int) tokenList {
-	end = max(0, min(end, len(p)))
-	return p[max(0, min(start, end)):end]
+// sliceTokens returns l[start:end] with both bounds clamped to the tokenList.
+func (l tokenList) sliceTokens(start, end int) tokenList {
+	end = max(0, min(end, len(l)))
+	return l[max(0, min(start, end)):end]
 }
 
 // quoteText returns the part of text from the first token to the last.
-func (p tokenList) quoteText(text string) string {
-	if len(p) == 0 {
+func (l tokenList) quoteText(text string) string {
+	if len(l) == 0 {
 		return ""
 	}
-	return text[p[0].start:p[len(p)-1].end]
+	return text[l[0].start:l[len(l)-1].end]
 }
 
-func (p tokenList) splitSentences() []tokenList {
+func (l tokenList) splitSentences() []tokenList {
 	var sentences []tokenList
 	start := 0
-	for index := range len(p) + 1 {
-		if index == len(p) || p[index].word == "." {
+	for index := range len(l) + 1 {
+		if index == len(l) || l[index].word == "." {
 			if index > start {
-				sentences = append(sentences, p[start:index])
+				sentences = append(sentences, l[start:index])
 			}
 			start = index + 1
 		}

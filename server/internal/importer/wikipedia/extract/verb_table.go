@@ -64,7 +64,7 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		order(s/ed); authorize(s/d); approve(s/d); allow(s/ed); agree(s/d); accept(s/ed); reject(s/ed); refuse(s); deny; denies
 		accuse(s/d); blame(s); condemn(s); criticize(s); urge(s); call(s) for|on; demand(s); propose(s); offer(s); request(s)
 		declare(s/d); sign(s/ed); vote(s); veto(es); meet(s); visit(s); discuss(es); hold(s); host(s); impose(s); lift(s/ed)
-		suspend(s/ed); halt(s/ed); pause(s/d); cancel(s/led/ed); close(s/d) the|its|all; reopen(s); end(s/ed); extend(s/ed)
+		suspend(s/ed); halt(s/ed); pause(s/d); cancel(s/led/ed); close(s/d) the|its|all; reopen(s/ed); end(s/ed); extend(s/ed)
 		deploy(s/ed); send(s); deliver(s/ed); receive(s/d); withdraw(s/n); evacuate(s/d); flee(s); fled; is|are|been|were displaced
 		release(s/d); return(s/ed); recover(s/ed); retrieve(s/d); discover(s/ed); find(s); identifies; identified; investigate(s)
 		arrest(s/ed); detain(s/ed); charge(s/d); sentence(s/d); convict(s/ed); appoint(s); dismiss(es); resign(s)
