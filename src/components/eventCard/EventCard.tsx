@@ -10,7 +10,7 @@ import { FrontTag } from '../FrontTag';
 import { KindBadge } from '../KindBadge';
 import { SeverityBar } from '../SeverityBar';
 import { Text } from '../ui/Text';
-import { EventPositions } from './EventPositions';
+import { EventHardware, EventPositions } from './EventPositions';
 import { EventTimes } from './EventTimes';
 import { SourceList } from './SourceList';
 
@@ -52,6 +52,7 @@ export function EventCard({ event }: { event: ReportedEvent }): ReactNode {
       )}
       <EventPositions event={event} />
       <SourceList sources={event.sources} attribution={event.attribution} />
+      <EventHardware event={event} />
     </View>
   );
 }

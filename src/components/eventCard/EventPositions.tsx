@@ -16,52 +16,54 @@ import { Glyph } from '../ui/Glyph';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** The launch, interception and impact as a sequence, then the named hardware. */
+/** The launch, interception and impact as a sequence. */
 export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
   const { t } = useTranslation('event');
   const stages = getEventStages(event);
   return (
-    <>
-      <Card style={styles.card}>
-        {stages.length === 0 && (
-          <PositionRow
-            glyph={<Icon icon={faLocationDot} color={colors.iconInactive} />}
-            label={t('locationNotReported')}
-            value={event.locationName}
-          />
-        )}
-        {stages.map((stage, index) => (
-          <PositionRow
-            key={stage.type}
-            glyph={<StageGlyph type={stage.type} isEstimated={stage.isEstimated} />}
-            label={getStageLabel(event, stage)}
-            value={getStageDescription(event, stage)}
-            isEstimated={stage.isEstimated}
-            hasConnector={index < stages.length - 1}
-          />
-        ))}
-      </Card>
-      {event.hardware.length > 0 && (
-        <Card style={styles.card}>
-          {event.hardware.map((hardware, index) => (
-            <PositionRow
-              key={index}
-              glyph={
-                <Glyph
-                  path={HARDWARE_GLYPHS[hardware.type]}
-                  color={markerColors.hardware}
-                  size={20}
-                  isHollow={hardware.estimated}
-                />
-              }
-              label={getHardwareLabel(hardware)}
-              value={hardware.label}
-              isEstimated={hardware.estimated}
-            />
-          ))}
-        </Card>
+    <Card style={styles.card}>
+      {stages.length === 0 && (
+        <PositionRow
+          glyph={<Icon icon={faLocationDot} color={colors.iconInactive} />}
+          label={t('locationNotReported')}
+          value={event.locationName}
+        />
       )}
-    </>
+      {stages.map((stage, index) => (
+        <PositionRow
+          key={stage.type}
+          glyph={<StageGlyph type={stage.type} isEstimated={stage.isEstimated} />}
+          label={getStageLabel(event, stage)}
+          value={getStageDescription(event, stage)}
+          isEstimated={stage.isEstimated}
+          hasConnector={index < stages.length - 1}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function EventHardware({ event }: { event: ReportedEvent }): ReactNode {
+  if (event.hardware.length === 0) return null;
+  return (
+    <Card style={styles.card}>
+      {event.hardware.map((hardware, index) => (
+        <PositionRow
+          key={index}
+          glyph={
+            <Glyph
+              path={HARDWARE_GLYPHS[hardware.type]}
+              color={markerColors.hardware}
+              size={20}
+              isHollow={hardware.estimated}
+            />
+          }
+          label={getHardwareLabel(hardware)}
+          value={hardware.label}
+          isEstimated={hardware.estimated}
+        />
+      ))}
+    </Card>
   );
 }
 
