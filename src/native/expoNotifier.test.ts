@@ -3,7 +3,9 @@ import { Platform } from 'react-native';
 
 import { createExpoNotifier } from './expoNotifier';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () =>
+  jest.requireActual('@test/fakes/fakeExpoNotifications').createFakeExpoNotifications(),
+);
 
 const mockNotifications = jest.mocked(Notifications);
 

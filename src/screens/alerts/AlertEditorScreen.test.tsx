@@ -92,14 +92,15 @@ test('selects all straits when strait changes are switched on', async () => {
 });
 
 test('switches strait changes off when the last strait is deselected', async () => {
-  await openNewRule();
+  const device = await openExistingRule();
   await setSwitch(STRAIT_SWITCH_LABEL, true);
   await pressControl(/^Straits/);
 
   for (const name of Object.values(STRAIT_NAMES)) await pressControl(name);
   await pressControl('Back');
+  await saveRule();
 
-  expect(await screen.findByLabelText(STRAIT_SWITCH_LABEL)).not.toBeChecked();
+  expect(await readStoredRules(device)).toMatchObject([{ straitChanges: false }]);
 });
 
 test('deletes a rule after confirmation', async () => {
