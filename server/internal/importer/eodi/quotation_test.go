@@ -35,6 +35,18 @@ func TestQuotationSuppliesOnlyLaunchAreaOfDrones(t *testing.T) {
 	}
 }
 
+func TestQuotationDistinguishesKurskFromItsOblast(t *testing.T) {
+	for quotation, expected := range map[string]string{
+		"Атака БпЛА із Курська.":          "Kursk launch area",
+		"Атака БпЛА: Курськ, рф.":         "Kursk launch area",
+		"Атака БпЛА із Курської області.": "Kursk Oblast launch area",
+	} {
+		actual := convertRecords(t, buildQuotedRecord(quotation))
+
+		assert.Equal(t, []string{expected}, listHardwareLabels(actual), quotation)
+	}
+}
+
 func TestListedLaunchAreasTakePrecedenceOverQuotation(t *testing.T) {
 	record := buildQuotedRecord("Атака БпЛА із мису Чауда.", object{"zonas_lanzamiento": []string{"Курськ"}})
 

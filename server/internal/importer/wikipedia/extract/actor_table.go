@@ -40,9 +40,10 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{newAirPower("US", "US", nil), `us; united states; american; centcom; pentagon; trump`},
 	{newAirPower("UK", "British", nil), `uk; united kingdom; british; royal air force; royal navy`},
 	{&actor{name: "US and UK", adjective: "US–UK", isPlural: true, isState: true, strikesByAir: true}, `
-		us|american and? the? uk|british; united states and the? united kingdom; british and american|us`},
+		us|american and? the? uk|british; united states and the? united kingdom; british and american|us
+		united states navy and the royal navy`},
 	{&actor{name: "US and Israel", adjective: "US–Israeli", isPlural: true, isState: true, strikesByAir: true}, `
-		us|american and? israel(i); united states and? israel(i); israel(i) and? the? us|american; israel(i) and? the? united states`},
+		us|american and? israel(i); united states military? and? israel(i); israel(i) and? the? us|american; israel(i) and? the? united states`},
 	{newGroup("Hezbollah", lebanon), `hezbollah`},
 	{newGroup("Hamas", gaza), `hamas; al? qassam brigades`},
 	{newGroup("Islamic Jihad", gaza), `palestinian? islamic jihad; al quds brigades`},
@@ -60,6 +61,8 @@ var actors = newPhraseTable([]phraseRow[*actor]{
 	{houthis, `yemen(i)? 's? houthi(s); ansar allah`},
 	{newAirPower("Saudi Arabia", "Saudi", nil), `saudi arabia(n)?`},
 	{&actor{name: "Saudi-led coalition", adjective: "Saudi-led", strikesByAir: true}, `saudi arabia(n)? led`},
+	{&actor{name: "Saudi Arabia and US", adjective: "Saudi–US", isPlural: true, isState: true, strikesByAir: true}, `
+		saudi us; saudi arabia(n)? armed? forces? and the? united states`},
 	{newGroup("Yemeni army", nil), `yemen(i) 's? government|armed? forces|army|military|troops; yemeni air force`},
 
 	{newGroup("RSF", nil), `sudan? 's? paramilitary? rapid support forces; rsf`},

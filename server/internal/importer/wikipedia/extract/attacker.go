@@ -7,13 +7,13 @@ var (
 	affiliations = newPhraseSet(`
 		backed|aligned|allied|affiliated|linked|supported|flagged|owned|operated|made|built|supplied|controlled|occupied|held|annexed|based|bound`)
 	// privatePersons have a nationality but do not act for their state.
-	privatePersons = newPhraseSet(`national(s) in|,|who|at|near|is; citizen(s)|civilian(s)|man|woman|driver|activist(s)|extremist(s)|crowds; far right`)
+	privatePersons = newPhraseSet(`national(s) in|,|who|at|near|is; citizen(s)|civilian(s)|man|woman|driver|activist(s)|extremist(s)|crowds|clan(s)|tribe(s); far right`)
 	oppositions    = newPhraseSet(`anti|pro|former`)
 	// prepositions end the head of a subject, so that "A strike on Israeli troops" has no actor.
 	prepositions       = newPhraseSet(`in|on|at|against|near|over|across|targeting|from|with|between|to|into|inside|outside|for|off|carrying|using; backed|supported by`)
 	impersonalSubjects = newPhraseSet(`it was`)
 	// ownForces refer back to the speaker.
-	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; air defense(s)|defence(s); the country 's`)
+	ownForces = newPhraseSet(`it|they|its|their; to have|be; the military|army|navy; the air force; the ^|# brigade|division; air defense(s)|defence(s); the country 's`)
 
 	attacksAfterActor = newPhraseSet(`
 		's? ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + modifierTerms + ` ` + attackNouns + `|` + projectileNouns +
@@ -29,7 +29,7 @@ var (
 	// locatives make an actor's name a location: "a rocket from Lebanon strikes".
 	locatives = newPhraseSet(`from|in|on|at|against|over|across|near|into|towards|toward northern|southern|eastern|western|central?`)
 
-	claimedActions = newPhraseSet(`claim(s)|announce(s) a|an? new|military|drone|missile|rocket? ` + attackNouns + `; claim(s) to be`)
+	claimedActions = newPhraseSet(`claim(s)|announce(s) a|an|several? overnight? new|military|drone|missile|rocket? ` + attackNouns + `; claim(s) to be`)
 	doubtMarkers   = newPhraseSet(`suspected|alleged|apparent|possible|presumed|likely|purported|allegedly|presumably; believed to be`)
 	disputeMarkers = newPhraseSet(`
 		blame(s)|accuse(s) each other; trade blame; deny|denies|denied any|its|their? responsibility|involvement|carrying|conducting|launching|being|attacking|firing
@@ -39,7 +39,7 @@ var (
 // modifierTerms can stand between an actor and its attack: "Russian overnight ballistic missile strike".
 const modifierTerms = `#|^|and|air|force(s)|military|army|navy|naval|defense|defence|armed|aerial|ground|overnight|retaliatory|targeted|` +
 	`double|tap|ballistic|cruise|hypersonic|guided|glide|cluster|anti|ship|tank|long|range|kamikaze|suicide|car|fpv|sea|shahed|geran|` +
-	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|reconnaissance|surveillance|munition|surprise|` +
+	`iskander|m|himars|atacms|mlrs|grad|sniper|helicopter|quadcopter|precision|massive|large|scale|decapitation|reconnaissance|surveillance|munition(s)|surprise|` +
 	`militant|rebel|drone|missile|rocket|artillery?`
 
 // listActors returns the actors in tokens that are named in their own right.

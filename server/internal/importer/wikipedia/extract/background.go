@@ -26,7 +26,10 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 		which also|reportedly? kill(s/ed)|injure(s/d)|wound(s/ed)|damage(s/d)|destroy(s/ed)|hit(s)|struck|penetrated|cause(s/d)
 		which is|are|was|were all|successfully? intercepted|shot|downed|killed|injured; which targeted
 		which had|has|was|were been? fired|launched; as it|they was|were? attempt(s/ed/ing)|tries|tried|transit(s/ed/ing)|sail(s/ed/ing)
-		as … was|were transiting; as|while they|he|she was|were; who open(s/ed) fire`},
+		as … was|were transiting; as|while they|he|she was|were; who open(s/ed) fire
+		shortly|just? after passing|transiting; after attempting|trying to cross|pass|transit; after it|they ignored warnings
+		which was|were seen? flying; stating|saying that? it was … over; violating … airspace; traveling|travelling to a|an wedding|funeral|market
+		aimed at … systems|sites|facilities|bases; amid(st) shootout(s)|clashes with`},
 	{scopeSentence, `
 		in|a an? apparent? response|retaliation|revenge|reprisal to|for|of|over|against; as a? response|retaliation|revenge
 		in a? violation|continuation|breach of; violating; despite; ahead of; as part of; in an? effort|attempt|bid|order to|at
@@ -42,13 +45,13 @@ var backgroundMarkers = newPhraseTable([]phraseRow[backgroundScope]{
 		, but ^|the; and also? say(s)|accuse(s)|threaten(s)|warn(s)|vow(s)|blame(s)|urge(s)
 		that the|it|they|officials … say(s)|said|accused|claim(s)`},
 	{scopeAside, `
-		who; whom; whose; which; according to; responsible for; accused|suspected of; involved in
+		who; whom; whose; which; according to; responsible for; accused|suspected of; suspected to be of; involved in; used to target|attack
 		that had|took|participated|allegedly|violated|invaded|infiltrated|abducted|kidnapped|held|served|planned; that was|were being? prepared|preparing|ready to
 		bound for; en route to; heading|headed|traveling|travelling|sailing to|from|for`},
 })
 
 var (
-	outcomeMarkers = newPhraseSet(`, reportedly? killing|injuring|wounding; , with explosions reported|heard; , with about|around|over|nearly? # missiles|drones`)
+	outcomeMarkers = newPhraseSet(`, reportedly? killing|injuring|wounding; , with explosions reported|heard; , with debris; , with about|around|over|nearly? # missiles|drones`)
 	asideEndings   = newPhraseSet(`
 		, in|during|when|by|on|near|at|is|are|was|were|has|have|kill(s/ing)|injuring|wounding|say(s); , including #; in separate strikes|airstrikes
 		in|during a|an israeli|separate|targeted|overnight|early? drone|air|morning? strike|airstrike|raid; is|are killed|injured`)

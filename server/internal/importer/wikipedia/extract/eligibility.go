@@ -12,7 +12,7 @@ var (
 	followUpMarkers = newPhraseSet(`
 		death|casualty toll; number of … killed|deaths|dead|casualties … rise(s)|increase(s)|reach(es)|surpass(es)
 		of|from his|her|their? injuries|wounds; body|bodies|remains … found|recovered; mass grave(s)
-		investigation points|finds|shows; is|are reviewing; previously hit|struck|damaged
+		investigation points|finds|shows; is|are reviewing; previously hit|struck|damaged; was|were used to; was|were used by ^ to; concluded its|their mission
 		say(s) that? the strike(s)|airstrike(s)|attack(s) targeted|was|were|hit
 		yesterday; recent; day before; previous day|week|month; day(s)|week(s)|month(s)|year(s) ago|earlier|prior
 		last|this week|month|year|weekend; last night|spring|summer|autumn|winter; over|on|during the? weekend
@@ -29,6 +29,8 @@ var (
 		any … that|who; would; if; unless; false|fake alarm|report(s)|claim(s)|video; falsely; hoax; rumor(s)|rumour(s); ai generated
 		planned|expected|future|threatened|any ^? ground|air|missile|drone|military|retaliatory? ` + attackNouns + `
 		` + attackNouns + ` threat(s)|alert(s)|warning(s)|plan(s)|plot|risk`)
+	// retractionMarkers in any sentence withdraw what the lead sentence reports.
+	retractionMarkers = newPhraseSet(`faked|staged his|her|their own? death(s)`)
 	// nonCombatMarkers rule out an attack even when the sentence names a weapon.
 	nonCombatMarkers = newPhraseSet(`
 		accident; malfunction; misfire; technical|mechanical failure|fault|issue(s); exercise(s); drill(s); by suicide; unknown causes
@@ -47,10 +49,10 @@ var (
 	armedForces = newPhraseSet(`forces|army|military|junta|coalition|navy`)
 )
 
-// isFactual reports whether the lead sentence states that the action happened.
+// isFactual reports whether the item states that the action happened.
 func (r *report) isFactual() bool {
 	hasNegatedSubject := negations.startsAt(r.getSubject(), 0) && !casualtyVerbs.occursIn(r.lead[:r.predicate.end])
-	return !hasNegatedSubject && !hypotheticalMarkers.occursIn(r.lead)
+	return !hasNegatedSubject && !hypotheticalMarkers.occursIn(r.lead) && !retractionMarkers.occursIn(r.body)
 }
 
 func isNonCombat(lead tokenList) bool {

@@ -34,6 +34,7 @@ func TestBuildEventSkipsThreatsAndPlans(t *testing.T) {
 		{"relative clause", "Iran advertises missiles that hit [[Haifa]]."},
 		{"sirens", "Air raid sirens sound in [[Kyiv]]."},
 		{"decision", "Iran says it has settled on an answer to the strike on [[Damascus]], which killed two."},
+		{"staged death", "A commander is killed by a drone in [[Sumy]]. Ukraine later admits that he staged his death."},
 		{"simulation", "Israeli jets simulate strikes on [[Beirut]]."},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -56,6 +57,9 @@ func TestBuildEventSkipsActionsOtherThanFighting(t *testing.T) {
 		{"prisoners", "Ukrainian forces capture 30 Russian soldiers near [[Sumy]]."},
 		{"escort", "Ukrainian jets intercept a Russian aircraft over the [[Black Sea]]."},
 		{"reopening", "A bridge is reopened by Russian officials after a charge detonated."},
+		{"economic record", "Israel says exports through [[Haifa]] have hit a two-year high."},
+		{"front line", "Ukraine says Russian troops are now 9 km from [[Sumy]] and have damaged its roads."},
+		{"arrival of staff", "Israeli military personnel enter a base near [[Haifa]]."},
 		{"anniversary", "The war between the Sudanese army and the RSF enters its third year."},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -75,6 +79,8 @@ func TestBuildEventSkipsFollowUps(t *testing.T) {
 		{"period total", "Shelling kills 300 people in [[El Fasher]], Sudan, in two months."},
 		{"war total", "More than 20,000 people have been killed by Israeli strikes in Gaza."},
 		{"detail of another item", "Officials say that nine guards were also killed during the raid."},
+		{"weapon of an earlier attack", "Israel says a new bomb was used to destroy a tunnel in [[Sidon]]."},
+		{"total of a deployment", "Israeli troops have destroyed 90 tunnels and concluded their mission in Gaza."},
 		{"undated death", "Israel says it has killed a Hamas commander."},
 	} {
 		t.Run(test.name, func(t *testing.T) {

@@ -46,7 +46,7 @@ func (r *report) isWithinSite(locality mention, site location) bool {
 // matchLocality accepts a link whose title states a location, or a name whose context does.
 func (r *report) matchLocality(start int) (mention, bool) {
 	for _, candidate := range r.candidates {
-		if candidate.start == start && candidate.isScaleKnown {
+		if candidate.start == start && candidate.end > start && candidate.isScaleKnown {
 			return candidate, candidate.scale <= scaleSea
 		}
 	}

@@ -23,31 +23,22 @@ var (
 	conjunctions       = newPhraseSet(`and; as well as; while`)
 )
 
-// listCandidates returns the mentions that can say where the action happened, then the defender's own country.
+// listCandidates returns the mentions that can say where the action happened, then a location that the context gives.
 func (r *report) listCandidates() []mention {
-	candidates := slices.DeleteFunc(r.listMentions(), func(found mention) bool {
-		return found.relation == relationNone || found.relation == relationFrom
-	})
+	candidates := r.listSiteMentions()
 	if country, ok := r.findDefenderCountry(); ok && !slices.ContainsFunc(candidates, func(found mention) bool { return found.scale >= scaleSea }) {
-		candidates = append(candidates, country)
+		return append(candidates, country)
+	}
+	if area, ok := r.findTopicArea(); ok && !slices.ContainsFunc(candidates, func(found mention) bool { return found.isScaleKnown }) {
+		return append(candidates, area)
 	}
 	return candidates
 }
 
-var ownCountry = newPhraseSet(`on|at|against|in|targeting the country; the country is|was|has`)
-
-// findDefenderCountry locates "Kuwait intercepts three drones" over Kuwait.
-func (r *report) findDefenderCountry() (mention, bool) {
-	defender := cmp.Or(r.findAgent(), r.speaker)
-	if r.predicate.value != actionIntercept && !ownCountry.occursIn(r.getClause()) || defender == nil || defender == r.attacker {
-		return mention{}, false
-	}
-	known, ok := knownNames.findFirst(tokenizeText(defender.name))
-	country := known.value
-	return mention{
-		start: r.predicate.end, end: r.predicate.end, title: cmp.Or(country.title, country.name), name: country.name,
-		scale: country.scale, isScaleKnown: true, relation: relationOver,
-	}, ok && country.scale == scaleSmallCountry && !defender.isPlural
+func (r *report) listSiteMentions() []mention {
+	return slices.DeleteFunc(r.listMentions(), func(found mention) bool {
+		return found.relation == relationNone || found.relation == relationFrom
+	})
 }
 
 // resolveLocations keeps the candidates that are countries or have coordinates inside the front's area.

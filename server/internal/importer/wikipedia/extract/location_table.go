@@ -27,7 +27,7 @@ var titleScales = newPhraseTable([]phraseRow[scale]{
 	{scaleFacility, `
 		airport|airbase|airfield|base|raf|hospital|plant|station|refinery|terminal|facility|complex|crossing|bridge|causeway|dam|pier|field
 		university|prison|palace|tower|mosque|church|cathedral|hotel|museum|stadium|center|centre|castle|junction|academy|confinement
-		port of; border crossing`},
+		port of; ^ port; border crossing`},
 	{scaleTown, `refugee camp`},
 	{scaleSea, `sea|gulf|strait|ocean|bay; bab el|al mandeb|mandab`},
 	{scaleRegion, `
@@ -56,7 +56,7 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"southern Lebanon", scaleRegion, "Nabatieh Governorate"}, `south(ern/western/eastern) lebanon`},
 	{knownName{"eastern Lebanon", scaleRegion, "Beqaa Valley"}, `eastern|northeastern lebanon`},
 	{knownName{"southern Syria", scaleRegion, "Daraa Governorate"}, `south(ern/western) syria`},
-	{knownName{"northern Israel", scaleRegion, "Northern District (Israel)"}, `north(ern) israel`},
+	{knownName{"northern Israel", scaleRegion, "Northern District (Israel)"}, `north(ern) israel; israel 's northern border`},
 	{knownName{"central Israel", scaleRegion, "Central District (Israel)"}, `central israel`},
 	{knownName{"southern Israel", scaleRegion, "Southern District (Israel)"}, `south(ern) israel`},
 	{knownName{"northern Gaza", scaleRegion, "Jabalia"}, `north(ern) gaza strip|governorate?`},
@@ -66,11 +66,14 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"West Bank", scaleRegion, ""}, `israel(i)? occupied west bank; west bank`},
 	{knownName{"Golan Heights", scaleRegion, ""}, `golan heights`},
 	{knownName{"Beqaa Valley", scaleRegion, ""}, `beqaa|bekaa valley`},
+	{knownName{"Israel–Lebanon border", scaleRegion, "Nabatieh Governorate"}, `israel lebanon border; lebanon israel border`},
+	{knownName{"Egypt–Gaza border", scaleRegion, "Rafah"}, `egypt gaza border; gaza egypt border`},
 	{knownName{"Crimea", scaleRegion, ""}, `crimea`},
 	{knownName{"", scaleRegion, ""}, `north|south|east|west|central darfur; north|south|west kordofan; north|south kivu; eastern|western ukraine`},
 
 	{knownName{"Gaza City", scaleTown, ""}, `northern|central|southern? gaza city`},
 	{knownName{"Khan Yunis", scaleTown, ""}, `khan yunis|younis`},
+	{knownName{"Jerusalem", scaleTown, ""}, `old city of jerusalem`},
 	{knownName{"Kyiv", scaleTown, ""}, `kyiv; ukrainian capital`},
 	{knownName{"Moscow", scaleTown, ""}, `moscow; russian capital`},
 	{knownName{"Sanaa", scaleTown, ""}, `sanaa|sana'a`},
@@ -90,6 +93,7 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 	{knownName{"Strait of Hormuz", scaleSea, ""}, `strait of hormuz`},
 
 	{knownName{"Lebanon", scaleSmallCountry, ""}, `northern? lebanon`},
+	{knownName{"Lebanon–Syria border", scaleSmallCountry, "Lebanon"}, `lebanon syria border; syria lebanon border`},
 	{knownName{"Israel", scaleSmallCountry, ""}, `israel; israeli territory|airspace`},
 	{knownName{"Jordan", scaleSmallCountry, ""}, `jordan`},
 	{knownName{"Kuwait", scaleSmallCountry, ""}, `kuwait`},
@@ -106,5 +110,5 @@ var knownNames = newPhraseTable([]phraseRow[knownName]{
 		ukraine|russia|belarus|poland|romania|moldova|latvia|bulgaria|hungary|slovakia|kazakhstan|azerbaijan|turkey
 		iran|iraq|syria|yemen|oman|egypt|palestine|somalia; saudi arabia; palestinian territories
 		south? sudan; chad|libya|ethiopia|myanmar|mali|niger|benin|rwanda|uganda|burundi; burkina faso; indian ocean; mediterranean sea
-		northern|southern|eastern|western|central ukraine|russia|iran|iraq|syria|yemen|sudan|mali|niger|myanmar`},
+		northern|southern|eastern|western|southwestern|central ukraine|russia|iran|iraq|syria|yemen|sudan|mali|niger|myanmar`},
 })

@@ -19,6 +19,17 @@ func TestImpactIsAtStruckLocation(t *testing.T) {
 		{"where the victims were", "An Israeli drone kills two men as they were fishing in [[Sidon]].", "Sidon"},
 		{"where the attackers fired", "Two men are killed by Israeli troops who open fire in [[Gaza City]].", "Gaza City"},
 		{"after a weapon in a job title", "A Hezbollah rocket commander is killed after an airstrike in [[Sidon]].", "Sidon"},
+		{"capital after a linked adjective", "Russian drones hit the [[Ukraine|Ukrainian]] capital.", "Kyiv"},
+		{"quarter of a known town", "An Israeli guard is stabbed in the [[Old City of Jerusalem]].", "Jerusalem"},
+		{"town of an airport", "M23 rebels shell a convoy at Goma Airport.", "Goma"},
+		{"border of a small country", "Israeli jets bomb a truck on the Lebanon–Syria border.", "Lebanon"},
+		{"facility that a substation serves", "Israeli jets bomb a substation serving [[Nasser Hospital]].", "Nasser Hospital"},
+		{"strait that a ship just passed", "An Iranian drone hits an Israeli tanker just after passing the Strait of Hormuz.", "Strait of Hormuz"},
+		{"where debris fell", "Israel intercepts a missile, with debris falling in [[Eilat]].", "Eilat"},
+		{"where travellers were", "An Israeli drone kills two men traveling to a market near [[Sidon]].", "Sidon"},
+		{"where the targets were", "Israel launches strikes aimed at radar sites in [[Sidon]].", "Sidon"},
+		{"region of captured territory", "Ukrainian forces retake two villages from occupied parts of [[Sumy Oblast]].", "Sumy Oblast"},
+		{"not the ends of a road", "Israeli jets bomb a truck on the road between [[Beirut]] and [[Sidon]] in [[Lebanon]].", "Lebanon"},
 		{"not the speaker", "The [[Ministry of Defence (Russia)|Defence Ministry]] says Ukrainian drones hit [[Ryazan]].", "Ryazan"},
 		{"not the speaker's town", "Officials in [[Kyiv]] say shelling hit [[Sumy Oblast]], Ukraine.", "Sumy Oblast"},
 		{"not the flag", "A Houthi missile hits a [[Djibouti]]-flagged tanker in the [[Red Sea]].", "Red Sea"},
@@ -106,4 +117,8 @@ func TestListLocationTitlesIsEmptyForSkippedItem(t *testing.T) {
 
 func TestImpactIsNotAtCauseOfRetaliation(t *testing.T) {
 	assert.Nil(t, requireEvent(t, "Israel strikes Iran in retaliation of an attack on [[Haifa]].").Impact)
+}
+
+func TestImpactIsNotAtTargetOfDestroyedWeapon(t *testing.T) {
+	assert.Nil(t, requireEvent(t, "US jets bomb Houthi radars used to target ships in the [[Red Sea]].").Impact)
 }

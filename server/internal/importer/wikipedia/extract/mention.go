@@ -8,6 +8,7 @@ import (
 )
 
 // mention is a name in the lead sentence that can be a location, at the token indexes [start, end).
+// The range is empty for a name that the context gives.
 type mention struct {
 	start, end int
 	// title is the article that gives the coordinates, and name is how a headline refers to it.
@@ -15,15 +16,16 @@ type mention struct {
 	scale       scale
 	// isScaleKnown is false when only the geotag can tell the scale.
 	isScaleKnown bool
-	// isApproximate is true when the coordinates are those of the district around the named town.
+	// isApproximate is true when the coordinates are those of the district around a town, or of the town of an airport.
 	isApproximate bool
 	relation      relation
 }
 
 var (
 	// regionSuffixes turn a town's name into the region's: "the Kharkiv and Sumy regions".
-	regionSuffixes = newPhraseSet(`region(s)|oblast(s)|province(s)|governorate(s)|state(s)|emirate`)
-	listSeparators = newPhraseSet(`, and?; and`)
+	regionSuffixes  = newPhraseSet(`region(s)|oblast(s)|province(s)|governorate(s)|state(s)|emirate`)
+	airportSuffixes = newPhraseSet(`international? airport`)
+	listSeparators  = newPhraseSet(`, and?; and`)
 	// routeSuffixes follow the ends of a route, which are not where it was hit: "the Beirut–Damascus highway".
 	routeSuffixes = newPhraseSet(`^? ^? ^? road|highway|motorway`)
 	pastEvents    = newPhraseSet(`during|on|in the? october 7`)
@@ -73,17 +75,23 @@ func (r *report) isContainer(found mention, earlier []mention) bool {
 
 // matchMention returns the link or known name that starts at index, whichever is longer.
 func (r *report) matchMention(index int) (mention, bool) {
+	if strait, ok := r.matchTopicStrait(index); ok {
+		return strait, true
+	}
 	linked, isLinked := r.matchLink(index)
 	known, isKnown := knownNames.matchAt(r.lead, index)
 	if !isKnown && !isLinked {
 		return r.matchRegionName(index)
 	}
-	if !isKnown || isLinked && (linked.end > known.end || known.value.scale == scaleTown && linked.scale != scaleTown) {
+	if !isKnown || isLinked && (linked.end > known.end || linked.end == known.end && known.value.scale == scaleTown && linked.scale != scaleTown) {
 		return linked, isLinked
 	}
 	name := cmp.Or(known.value.name, r.lead[index:known.end].quoteText(r.item.Text))
 	found := mention{start: index, end: known.end, title: cmp.Or(known.value.title, capitalizeFirst(name)), name: name, scale: known.value.scale, isScaleKnown: true}
-	if r.lead.getToken(known.end).isCapitalized && !regionSuffixes.startsAt(r.lead, known.end) {
+	if suffix, ok := airportSuffixes.matchAt(r.lead, known.end); ok && found.scale == scaleTown {
+		found.end, found.name = suffix.end, r.lead[index:suffix.end].quoteText(r.item.Text)
+		found.scale, found.isApproximate = scaleFacility, true
+	} else if r.lead.getToken(known.end).isCapitalized && !regionSuffixes.startsAt(r.lead, known.end) {
 		found.scale = scaleNone // The start of a longer name, such as "Gaza Humanitarian Foundation".
 	}
 	return found, true
@@ -104,6 +112,9 @@ func (r *report) matchRegionName(index int) (mention, bool) {
 	return mention{start: index, end: index + len(words), title: name, name: name, scale: scaleRegion, isScaleKnown: true}, true
 }
 
+// recognisedNames replace the title of an article about an occupation authority with the name of its region.
+var recognisedNames = strings.NewReplacer("Donetsk People's Republic", "Donetsk Oblast", "Luhansk People's Republic", "Luhansk Oblast")
+
 func (r *report) matchLink(index int) (mention, bool) {
 	for _, link := range r.item.Links {
 		if r.lead[index].start < link.Start || r.lead[index].start >= link.End {
@@ -115,6 +126,7 @@ func (r *report) matchLink(index int) (mention, bool) {
 		}
 		label := r.lead[index:end]
 		found := mention{start: index, end: end, title: link.Title, name: removeQualifier(link.Title)}
+		found.name = recognisedNames.Replace(found.name)
 		found.scale, found.isScaleKnown = classifyTitle(found.name)
 		if !found.isScaleKnown && strings.ContainsAny(found.name, "0123456789") {
 			found.name = label.quoteText(r.item.Text) // The title is a code, such as "IR-40".

@@ -30,7 +30,8 @@ type locatedReport struct {
 	outcome outcome
 	// impactSite and interceptionSite are nil when the item gives none. site is the first of them that it gives.
 	site, impactSite, interceptionSite *location
-	otherSites                         []location
+	// impacts are all the locations that are not interception sites. otherSites are those listed alongside impactSite.
+	impacts, otherSites []location
 	// locality lies inside site but has no coordinates. extent and containingTown contain site. Each can be nil.
 	locality, extent, containingTown *location
 }
@@ -40,12 +41,12 @@ var (
 	hitWords          = newPhraseSet(`
 		hit(s/ting); struck; striking; impact(s/ed/ing); kill(s/ed/ing); injure(s/d); injuring; injuries; wound(s/ed/ing); casualties
 		damage(s/d); damaging; a large|major|massive? fire; causing … fires; ablaze; explode(s/d); explosion(s); debris|shrapnel|fragments`)
-	missWords       = newPhraseSet(`miss(es/ed); missing its|their|the; fall(s/ing)|fell|land(s/ed/ing) short; fall(s/ing)|fell|land(s/ed/ing) in|into the|an? sea|water|open`)
+	missWords       = newPhraseSet(`miss(es/ed); missing its|their|the; neither|no ^? missile(s)|drone(s)|rocket(s) hit(s); fall(s/ing)|fell|land(s/ed/ing) short; fall(s/ing)|fell|land(s/ed/ing) in|into the|an? sea|water|open`)
 	sinkingWords    = newPhraseSet(`sink(s/ing); sunk; sank`)
 	crewedAircraft  = newPhraseSet(`fighter? jet(s); helicopter(s); warplane(s); cargo|transport? plane(s); airplane(s); bomber(s); aircraft; su|mig|tu|il|mi|ka|f|kc|ah|uh|c #; a 50|10`)
 	shootdownWords  = newPhraseSet(`shoot(s/ing)|shot down; downs; downing; is|are|was|were|has|have|had|it|they downed`)
 	crashVerbs      = newPhraseSet(`crash(es/ed)`)
-	debrisWords     = newPhraseSet(`debris|fragments|shrapnel from|of; falling … debris|fragments|shrapnel; missile|drone|rocket debris|fragments`)
+	debrisWords     = newPhraseSet(`debris|fragments|shrapnel from|of|falling; falling … debris|fragments|shrapnel; missile|drone|rocket debris|fragments`)
 	partialCounts   = newPhraseSet(`several|some|most|many of the|them; # out? of the? #`)
 	strikeNouns     = newPhraseSet(`strike(s)`)
 	uncrewedMarkers = newPhraseSet(`drone(s); unmanned; uncrewed; uav(s); missile(s)`)
@@ -65,7 +66,7 @@ func (r *report) locateAction(geotags map[string]Geotag) *locatedReport {
 	}
 	located.impactSite, located.interceptionSite = selectLocation(impacts), selectLocation(interceptions)
 	located.site = cmp.Or(located.impactSite, located.interceptionSite)
-	located.otherSites = r.listOtherSites(located.impactSite, impacts)
+	located.impacts, located.otherSites = impacts, r.listOtherSites(located.impactSite, impacts)
 	located.extent = r.findExtent(located.impactSite, impacts)
 	located.containingTown = r.findContainingTown(located.impactSite, impacts)
 	located.locality = r.findLocality(located.site)
@@ -87,7 +88,7 @@ func (r *report) classifyOutcome() outcome {
 		return outcomeAircraftDowned
 	case r.target.class == targetShip && r.reportsSinking():
 		return outcomeShipSunk
-	case r.weapon.projectile != "" && debrisWords.occursIn(r.lead[:r.predicate.end+len(commas.cutBefore(r.getObject()))]):
+	case r.weapon.projectile != "" && r.reportsDebris():
 		return outcomeDebris
 	case r.reportsHit():
 		return outcomeStrike
@@ -98,6 +99,14 @@ func (r *report) classifyOutcome() outcome {
 	default:
 		return outcomeStrike
 	}
+}
+
+// reportsDebris reports whether debris is the subject of the main clause or the result of an interception.
+func (r *report) reportsDebris() bool {
+	if r.predicate.value == actionIntercept {
+		return debrisWords.occursIn(r.lead)
+	}
+	return debrisWords.occursIn(r.lead[:r.predicate.end+len(commas.cutBefore(r.getObject()))])
 }
 
 var sinkingRisks = newPhraseSet(`risk|danger of sinking; to|could|may|might|will|would|not sink`)

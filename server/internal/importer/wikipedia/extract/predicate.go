@@ -31,7 +31,7 @@ var (
 	nounPrefixes = newPhraseSet(`a|an|the|of|in|on|by|from|with|its|their|'s|several|multiple|separate|overnight|heavy|#`)
 	nounSuffixes = newPhraseSet(`
 		on|in|against|by|across|at|near|from|of|that|between|over|to|throughout|during|,|is|are|was|were|has|have|had
-		and gunfire|shelling|artillery|drone|missile|rocket|airstrikes`)
+		and gunfire|shootings|shelling|artillery|drone|missile|rocket|airstrikes`)
 	// verbPhrases are verbs even though a noun suffix follows.
 	verbPhrases  = newPhraseSet(`forces|troops|rebels|fighters|militants|tanks|m23|army advance(s)|clash|strike(s)`)
 	adverbs      = newPhraseSet(`reportedly|allegedly|also|overnight|today|again|later`)

@@ -33,7 +33,7 @@ var relationMarkers = newPhraseTable([]phraseRow[relation]{
 	{relationOver, `over; above`},
 	{relationNear, `
 		near; outside of?; around; close|next|adjacent to; ` + compassPoints + `|outskirts|vicinity|surroundings of; km|kilometers|kilometres|miles|mi|nmi from|of
-		road|highway|route|bridge between`},
+		after passing the; substation(s) for|serving`},
 	{relationOff, `off; coast of`},
 	{relationToward, `toward(s); advance(s/d)|advancing on; approaching; direction of; intended for`},
 	{relationFrom, `from inside|within?; from … territory|areas in; launched|fired by … forces|militants|rebels|militias in`},
@@ -51,7 +51,7 @@ var (
 	// partitives limit the action to a part of the location: "captures a district of Chasiv Yar".
 	partitives = newPhraseSet(`
 		area(s)|district(s)|part(s)|neighborhood(s)|neighbourhood(s)|suburb(s)|centre|center|side(s)|section|quarter|airport(s) of
-		airspace|waters|most|much|heart|zone|sector|rest|building(s) of; entrance(s) to`)
+		airspace|waters|most|much|heart|zone|sector|rest|building(s) of; entrance(s) to; terminal #? of`)
 )
 
 // findRelation walks back from a mention to the word that governs it. It passes adjectives, commas and other names,
@@ -86,6 +86,8 @@ func (r *report) refineRelation(marker match[relation], found mention, isPartial
 		return relationIn
 	case marker.value == relationFrom && word != "from" && found.scale < scaleSmallCountry:
 		return relationIn // "launched by rebels in Kosti" names the target, and "launched by rebels in Yemen" the origin.
+	case marker.value == relationFrom && isPartial && r.predicate.value == actionCapture:
+		return relationIn // Territory that is captured "from occupied areas of" a region lies in that region.
 	case marker.value == relationOver && r.lead.getToken(marker.end).isNumber:
 		return relationNone
 	default:

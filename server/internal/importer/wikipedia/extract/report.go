@@ -9,9 +9,10 @@ import (
 
 // report is an item that states one new physical action on a front.
 type report struct {
-	item  wikitext.Item
-	front event.FrontID
-	// sentences are the item's sentences without background. lead is the first, and body is all of them.
+	item          wikitext.Item
+	front         event.FrontID
+	fullSentences []tokenList
+	// sentences are the relevant fullSentences without background. lead is the first, and body is all of them.
 	sentences  []tokenList
 	lead, body tokenList
 	predicate  predicate
@@ -34,7 +35,7 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 	if len(fullSentences) == 0 {
 		return nil, SkipNoAction
 	}
-	r := &report{item: item, sentences: listRelevantSentences(fullSentences)}
+	r := &report{item: item, fullSentences: fullSentences, sentences: listRelevantSentences(fullSentences)}
 	r.lead, r.body = r.sentences[0], slices.Concat(r.sentences...)
 
 	if r.front = findFront(item.Topics, r.lead); r.front == "" {
@@ -59,6 +60,7 @@ func parseReport(item wikitext.Item) (*report, SkipReason) {
 	if !r.hasMilitaryCause() {
 		return nil, SkipNoAction
 	}
+	r.appendSiteSentence()
 	r.candidates = r.listCandidates()
 	if r.isUndatedDeath() || r.isCumulativeToll() || r.continuesEarlierItem() {
 		return nil, SkipFollowUp

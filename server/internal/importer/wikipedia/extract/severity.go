@@ -8,32 +8,25 @@ import (
 )
 
 const (
-	nationwideMissileCount  = 50
-	severalSitesStrikeCount = 10
+	nationwideMissileCount = 50
 	// nationwideDroneCount drones aimed at a country as a whole describe a nationwide attack.
 	nationwideDroneCount = 100
-	siteNouns            = `cities|towns|villages|settlements|sites|bases|ports|airports|airfields|airbases|refineries|depots|bridges|` +
-		`stations|substations|plants|factories|centers|centres|schools|hospitals|markets|camps`
-	siteModifiers = `russian|ukrainian|iranian|israeli|us|american|saudi|hezbollah|houthi|military|air|oil|gas|data|energy|power|nuclear|major|more?`
 )
 
 var (
 	nationwideMarkers = newPhraseSet(`nationwide; countrywide; nation|country wide; across|throughout the country; across|throughout in? ukraine|russia|iran|israel|lebanon|yemen|syria|sudan|mali|myanmar`)
 	missileCounts     = newPhraseSet(`# russian|iranian? ballistic|cruise? and? ballistic|cruise? missiles`)
 	droneCounts       = newPhraseSet(`# of? ^? #? long? range? attack|kamikaze|strike? drones`)
-	strikeCounts      = newPhraseSet(`# ^? airstrikes|strikes`)
 	massAttacks       = newPhraseSet(`massive|largest|large … drone|missile|air|aerial attack|strike(s)|barrage`)
-	severalSites      = newPhraseSet(`
-		several|multiple|various|numerous|#|many of? other|different|separate? ` + siteModifiers + ` ` + siteModifiers + ` ` +
-		siteNouns + `|regions|oblasts|provinces|governorates|areas|locations|targets|facilities
-		villages|towns|cities|settlements of ^; separate israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
-	pluralSites      = newPhraseSet(siteNouns)
-	singleMarkers    = newPhraseSet(`one of`)
-	inclusionMarkers = newPhraseSet(`including`)
-	villageMarkers   = newPhraseSet(`village(s); settlement(s); hamlet(s); area; base; camp; neighborhood|neighbourhood`)
-	townMarkers      = newPhraseSet(`town(s); city; cities; capital`)
+	villageMarkers    = newPhraseSet(`village(s); settlement(s); hamlet(s); area; base; camp; neighborhood|neighbourhood`)
+	townMarkers       = newPhraseSet(`town(s); city; cities; capital; entirety of`)
 	// smallArms are the weapon nouns of an attack on people, not on the town where it happens.
-	smallArms = newPhraseSet(`shooting(s); gunfire; shootout; stabbing; ramming; knife; ambush(es); mine; bomb attack`)
+	smallArms = newPhraseSet(`shooting(s); gunfire; shootout; stabbing; ramming; knife; ambush(es); mine; bomb attack; car bombing`)
+	// resultingCaptures follow an attack or an advance that ends with a town captured.
+	resultingCaptures = newPhraseSet(`and|, capture(s)|recapture(s)|seize(s)|capturing|recapturing|seizing the|several|# town(s)|city|cities`)
+	// unnamedSettlements locate an attack in a settlement that has no article.
+	unnamedSettlements = newPhraseSet(`in a village|town; in the … refugee camp; village attack; on a neighborhood|neighbourhood`)
+	damageWords        = newPhraseSet(`hit(s/ting); struck; damage(s/d); damaging; destroy(s/ed/ing); on fire; ablaze`)
 )
 
 // rateSeverity applies the scale's rules in order. It reads no casualty word.
@@ -41,7 +34,7 @@ func (r *locatedReport) rateSeverity() int {
 	switch {
 	case r.isNationwide():
 		return 5
-	case r.hasSeveralSites(), r.isTownCaptured(), r.outcome == outcomeShipSunk, r.outcome == outcomeAircraftDowned:
+	case r.hasSeveralSites(), r.reportsFurtherSite(), r.isTownCaptured(), r.outcome == outcomeShipSunk, r.outcome == outcomeAircraftDowned:
 		return 4
 	case r.outcome == outcomeIntercepted, r.outcome == outcomeMissed:
 		return 1
@@ -77,28 +70,9 @@ func findMaxCount(counts phraseSet, tokens tokenList) int {
 	return maxCount
 }
 
-func (r *locatedReport) hasSeveralSites() bool {
-	if !r.isAttack() && r.outcome != outcomeCaptured {
-		return false
-	}
-	isAcrossArea := slices.ContainsFunc(r.candidates, func(found mention) bool {
-		return found.relation == relationAcross && found.scale > scaleTown
-	})
-	isOneOfSeveral := r.extent != nil && inclusionMarkers.occursIn(r.lead[r.extent.end:r.site.start])
-	isWave := findMaxCount(strikeCounts, r.getClause()) >= severalSitesStrikeCount
-	return isAcrossArea || isWave || isOneOfSeveral || r.hasPluralTarget() || len(r.otherSites) > 0 || severalSites.occursIn(r.getClause())
-}
-
-// hasPluralTarget is true for "strikes on oil refineries", unless they are parts of one named facility.
-func (r *locatedReport) hasPluralTarget() bool {
-	isInFacility := r.site != nil && r.site.scale == scaleFacility
-	isOneOfThem := singleMarkers.occursIn(r.lead.sliceTokens(r.target.start-maxNameLength, r.target.start))
-	return pluralSites.occursIn(tokenizeText(r.target.noun)) && !isInFacility && !isOneOfThem
-}
-
 func (r *locatedReport) isTownCaptured() bool {
 	if r.outcome != outcomeCaptured {
-		return false
+		return resultingCaptures.occursIn(r.getObject())
 	}
 	object, captured := r.getPatientPhrase(), cmp.Or(r.locality, r.site)
 	isTownObject := captured != nil && captured.scale == scaleTown && captured.relation == relationOn
@@ -115,7 +89,17 @@ func (r *locatedReport) isSignificantTarget() bool {
 		return true
 	case r.weapon.kind == event.KindGround && smallArms.occursIn(tokenizeText(r.weapon.noun)), r.namesOnlyVictims():
 		return false
+	case r.outcome == outcomeCaptured && struck != nil && struck.relation == relationOn:
+		return true
 	default:
-		return struck != nil && struck.scale <= scaleTown
+		return struck != nil && struck.scale <= scaleTown || unnamedSettlements.occursIn(r.getClause()) || r.reportsFacilityDamage()
 	}
+}
+
+// reportsFacilityDamage reports whether the outcome of an attack names a facility that its object does not.
+func (r *locatedReport) reportsFacilityDamage() bool {
+	return r.isAttack() && slices.ContainsFunc(r.sentences, func(sentence tokenList) bool {
+		affirmed := negations.cutBefore(sentence)
+		return damageWords.occursIn(affirmed) && len(listFacilities(affirmed)) > 0
+	})
 }

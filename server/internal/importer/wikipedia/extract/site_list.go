@@ -1,6 +1,7 @@
 package extract
 
 import (
+	"slices"
 	"strings"
 
 	"groundtrack/server/internal/event"
@@ -111,4 +112,31 @@ func (r *report) findContainingTown(site *location, locations []location) *locat
 		}
 	}
 	return nil
+}
+
+var nameConjunctions = newPhraseSet(`,? and in|on|at? the?; ,? as well as in|on|at? the?`)
+
+// isInNameList reports whether a conjunction joins site to the name of another site, which needs no coordinates.
+func (r *report) isInNameList(site location) bool {
+	if site.scale >= scaleCountry {
+		return false
+	}
+	if conjunction, ok := nameConjunctions.matchBefore(r.lead, site.start); ok && r.endsSiteName(conjunction.start) {
+		return true
+	}
+	conjunction, ok := nameConjunctions.matchAt(r.lead, site.end)
+	return ok && r.startsSiteName(conjunction.end)
+}
+
+var unlinkedSites = newPhraseSet(`in|on|near ^ ^? ^?`)
+
+func (r *report) endsSiteName(index int) bool {
+	isCandidate := slices.ContainsFunc(r.candidates, func(found mention) bool { return found.end == index })
+	return isCandidate || unlinkedSites.endsAt(r.lead, index) && !actors.endsAt(r.lead, index)
+}
+
+func (r *report) startsSiteName(index int) bool {
+	name := takeName(r.lead[index:])
+	end := index + len(name)
+	return len(name) > 0 && !actors.occursIn(name) && (end == len(r.lead) || listEndings.startsAt(r.lead, end))
 }

@@ -37,7 +37,7 @@ var targets = newPhraseTable([]phraseRow[targetClass]{
 		oil|gas|fuel|ammunition|weapons|arms|grain|munitions? refinery|refineries|depot(s)|terminal(s)|pipeline|warehouse(s)
 		oil|gas field(s)|platform(s); oilfield; fuel|oil tank(s); substation(s); power|energy grid; dam; bridge(s); port(s)
 		nuclear|thermal? power plant(s)|station(s); chemical|desalination|petrochemical|gas|water|steel|industrial|processing plant(s)|complex
-		drone|missile|weapons|explosives? factory|factories; pumping|police|railway|train|bus|radar|gas|petrol|fuel station(s)
+		drone|missile|weapons|explosives? factory|factories; pumping|police|rail(way)|train|bus|radar|gas|petrol|fuel station(s)
 		energy|oil|gas|nuclear|military|port|railway|rail|industrial|storage|medical|weapons|civilian|missile|drone|radar|power facility|facilities|infrastructure|site(s)
 		military|army|air|naval? base(s); airbase(s); airport(s); military? airfield(s); barracks; headquarters; command center(s)|centre(s)|post(s)
 		apartment|residential|government|office? building(s); apartment block(s)|complex; apartment(s); house(s); home(s); residential area(s)
@@ -47,12 +47,12 @@ var targets = newPhraseTable([]phraseRow[targetClass]{
 		data|health|medical|detention|logistics|training|research|control|vaccination center(s)|centre(s); border crossing
 		seaport; sports hall|complex; stadium; industrial|business park|zone|area; training ground; nursing home; orphanage; bakery; store; museum
 		fertilizer|cement|aluminium|manufacturing? plant(s); markets; shop(s); residence(s); critical infrastructure; radar(s)
-		logistic(s) hub(s); presidential palace; storage tanks; facility; facilities; infrastructure`},
+		logistic(s) hub(s); presidential palace; storage tanks; facility; facilities; infrastructure; courthouse; college; bunker(s)`},
 	{targetSettlement, `village(s); town(s); cities; settlement(s)`},
 	{targetLocal, `
 		aid|military|humanitarian|army|fuel? convoy; police|military|civilian? vehicle(s); car(s); motorcycle; truck(s); bus(es); minibus; van
 		ambulance(s); passenger|freight? train; tent(s); checkpoint(s); military|army? outpost(s)|position(s)|post(s); patrol; tunnel(s)
-		funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s)|systems; missile launch? sites`},
+		unmanned|uncrewed surface|underwater vehicle(s); funeral; wedding; crowd; air defense|defence system(s)|site(s); missile|rocket launcher(s)|systems; missile launch? sites`},
 	{targetNone, `military? targets`},
 })
 
@@ -65,7 +65,7 @@ var (
 	targetBoundaries = newPhraseSet(`
 		in|near|by|from|with|to|for|across|over|when|while|that|during|outside|off|,|kill(s/ed/ing)|injure(s/d)|injuring|wounding|causing|damaging|destroying`)
 	// compoundHeads follow a target noun that only modifies another noun or introduces a name: "port city", "town of".
-	compoundHeads = newPhraseSet(`city|town|convoy|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
+	compoundHeads = newPhraseSet(`city|town|convoy|buster|bomb(s/ing)|ramming|worker(s)|driver|director|official(s)|staff|stop|area|crew|children|student(s)|guard(s)|missile(s)|cruise|ballistic`)
 	// casualtyBreakdowns name a target that belongs to only a part of the action.
 	casualtyBreakdowns = newPhraseSet(`including at? least? #|victims`)
 	furtherStrikes     = newPhraseSet(`with further|other|more|additional? strikes|airstrikes|attacks`)
@@ -93,6 +93,9 @@ func (r *report) findTarget() target {
 			owner: findAdjacentOwner(clause, found.start),
 			start: r.predicate.subjectStart + found.start,
 		}
+		if described.class == targetShip && isOneOfPlural(clause, found.start) {
+			described.noun = strings.TrimSuffix(described.noun, "s")
+		}
 		if described.class == targetSettlement {
 			described.owner = nil
 		}
@@ -102,6 +105,12 @@ func (r *report) findTarget() target {
 		fallback = cmp.Or(fallback, described)
 	}
 	return fallback
+}
+
+func listFacilities(tokens tokenList) []match[targetClass] {
+	return slices.DeleteFunc(targets.findAll(tokens), func(found match[targetClass]) bool {
+		return found.value != targetFacility || startsLongerPhrase(tokens, found)
+	})
 }
 
 func (r *report) formatTargetNoun(words tokenList) string {
@@ -155,8 +164,8 @@ func (r *report) isTargeted(clauseIndex int) bool {
 		if targetIntroducers.endsAt(clause, index) {
 			return true
 		}
-		isBetweenAdjectives := clause[index-1].word == "," && affiliations.endsAt(clause, index-1)
-		if targetBoundaries.endsAt(clause, index) && !isBetweenAdjectives {
+		isInModifier := clause[index-1].isHyphenated || clause[index-1].word == "," && affiliations.endsAt(clause, index-1)
+		if targetBoundaries.endsAt(clause, index) && !isInModifier {
 			return false
 		}
 	}

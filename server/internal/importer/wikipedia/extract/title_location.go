@@ -8,10 +8,10 @@ import (
 var (
 	// namesWithArticle take "the" in a sentence.
 	namesWithArticle = newPhraseSet(`
-		sea|gulf|strait|ocean|strip|valley|heights|mountains|islands|river|peninsula|corridor|negev|galilee|danube|dnieper|uae|republic
+		sea|gulf|strait|ocean|strip|valley|heights|mountains|islands|river|peninsula|corridor|negev|galilee|danube|dnieper|uae|republic|border
 		west bank; kurdistan region; port|emirate|university of; crimean bridge; northern|southern|central|eastern district|province`)
 	namesWithoutArticle = newPhraseSet(`state`)
-	islandNames         = newPhraseSet(`island(s); mount; river`)
+	namesTakingOn       = newPhraseSet(`island(s); mount; river; border`)
 
 	relationPrepositions = map[relation]string{
 		relationAcross: "across", relationOver: "over", relationNear: "near", relationOff: "off", relationToward: "toward",
@@ -31,7 +31,7 @@ func (l location) formatPhrase() string {
 	preposition := "in"
 	if l.scale == scaleFacility {
 		preposition = "at"
-	} else if name := tokenizeText(l.name); islandNames.occursIn(name) && !namesWithoutArticle.occursIn(name) {
+	} else if name := tokenizeText(l.name); namesTakingOn.occursIn(name) && !namesWithoutArticle.occursIn(name) {
 		preposition = "on"
 	}
 	return cmp.Or(relationPrepositions[l.relation], preposition) + " " + l.formatName()
@@ -106,6 +106,7 @@ var conflictNames = newPhraseTable([]phraseRow[string]{
 	{"the Gaza war", `gaza war; israel hamas war`},
 	{"the Israel–Hezbollah conflict", `israel hezbollah conflict; hezbollah israel conflict; lebanon war`},
 	{"the Israeli–Palestinian conflict", `israeli palestinian conflict`},
+	{"the Lebanon–Syria border conflict", `hezbollah syria clashes`},
 	{"the Iran war", `iran war; twelve day war; iran israel war`},
 	{"the Russia–Ukraine war", `invasion of ukraine; russo ukrainian war`},
 	{"the Red Sea crisis", `red sea crisis`},

@@ -31,6 +31,9 @@ func (r *locatedReport) formatInterception(level detail) string {
 	}
 	if defender == nil || defender == r.attacker || level >= detailNoTarget {
 		verb := joinWords(r.formatQualifier("reportedly"), "intercepted")
+		if where == "" && r.speaker == nil && r.attacker == nil {
+			where = r.formatConflict()
+		}
 		if r.site != nil && r.site.relation == relationToward {
 			return r.attributeClause(joinWords(projectiles, where, verb))
 		}

@@ -53,11 +53,8 @@ func (r *locatedReport) formatTarget(level detail) string {
 	named, _ := r.describeSite(level)
 	isNamed := named != nil && (strings.Contains(strings.ToLower(named.name), r.target.noun) ||
 		named.scale == scaleFacility && r.target.class == targetFacility && named.relation != relationNear)
-	// In "strikes Kyiv and hits a depot", the depot need not be in Kyiv.
-	isSecondObject := named != nil && named.relation == relationOn && named.scale == scaleTown && r.target.start > named.end &&
-		conjunctions.occursIn(r.lead[named.end:r.target.start]) && targetIntroducers.occursIn(r.lead[named.end:r.target.start])
 	switch {
-	case level >= detailNoTarget || isNamed || isSecondObject || r.extent != nil:
+	case level == detailNoTarget, level == detailTownOnly, isNamed, r.extent != nil, named != nil && r.isTargetElsewhere(*named):
 		return ""
 	case r.target.owner != nil && r.target.owner != r.attacker:
 		return joinWords(r.target.owner.adjective, r.target.noun)
@@ -66,4 +63,19 @@ func (r *locatedReport) formatTarget(level detail) string {
 	default:
 		return r.target.noun
 	}
+}
+
+// siteConjunctions start the part of a list that has a site of its own.
+var siteConjunctions = newPhraseSet(`and in|on|at|its|#; and ^ drones|missiles|forces; and shell(s/ed)|bomb(s/ed)|struck|attack(s/ed) a|an`)
+
+// isTargetElsewhere reports whether the target and site belong to different parts of a list.
+// In "strikes Kyiv and hits a depot" and "strikes on a depot and in Kyiv", the depot need not be in Kyiv.
+func (r *locatedReport) isTargetElsewhere(site location) bool {
+	if r.target.start < site.start {
+		between := r.lead[r.target.start:site.start]
+		return r.hasSeveralSites() && (siteConjunctions.occursIn(between) || listSeparators.endsAt(between, len(between)))
+	}
+	between := r.lead.sliceTokens(site.end, r.target.start)
+	isSecondObject := site.relation == relationOn && site.scale == scaleTown && conjunctions.occursIn(between) && targetIntroducers.occursIn(between)
+	return isSecondObject || r.hasSeveralSites() && siteConjunctions.occursIn(between)
 }

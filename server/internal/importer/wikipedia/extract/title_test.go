@@ -16,6 +16,12 @@ func TestTitleDescribesStrike(t *testing.T) {
 		{"area and one site", "Israeli strikes across Gaza kill 20 people, including five in [[Gaza City]].", "Israeli strikes across the Gaza Strip, including Gaza City"},
 		{"village without coordinates", "Gunmen attack the village of Kalema in [[North Kivu]].", "Attack on Kalema, North Kivu"},
 		{"reference town", "Israeli jets bomb [[Sidon]] and Mazra, south of [[Beirut]].", "Israeli airstrikes on Sidon and Mazra"},
+		{"target at another site", "Israel conducts airstrikes on a clinic and in [[Sidon]] and [[Beirut]].", "Israeli airstrikes in Sidon and Beirut"},
+		{"first of two attacks", "An Israeli drone hits a car in [[Sidon]]. Another strike hits [[Beirut]].", "Israeli drone strike on car in Sidon"},
+		{"one of several ships", "The Houthis attack one of the tankers in the [[Red Sea]].", "Houthi attack on tanker in the Red Sea"},
+		{"naval mine", "An Israeli tanker hits a naval mine in the [[Red Sea]].", "Mine strike on Israeli tanker in the Red Sea"},
+		{"joint attackers", "Saudi–U.S. strikes hit the Houthis in [[Taiz]].", "Saudi–US strikes in Taiz"},
+		{"occupied region", "Ukraine shells a depot in the [[Donetsk People's Republic]].", "Ukrainian shelling of depot in Donetsk Oblast"},
 		{"two weapons", "Russia attacks [[Odesa]], Ukraine, with drones and missiles.", "Russian drone and missile attack on Odesa"},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -34,10 +40,12 @@ func TestTitleStatesOutcome(t *testing.T) {
 		{"aircraft", "A Ukrainian Su-27 is shot down near [[Sumy]].", "Ukrainian Su-27 shot down near Sumy"},
 		{"sinking", "A tanker sinks in the [[Red Sea]] after a Houthi missile attack.", "Tanker sunk in the Red Sea after Houthi missile attack"},
 		{"capture", "The Rapid Support Forces seize [[El Fasher]].", "RSF captures El Fasher"},
+		{"capture with a bare verb", "The Rapid Support Forces take [[Kassala]].", "RSF captures Kassala"},
 		{"capture of a part", "The Rapid Support Forces seize two districts of [[El Fasher]].", "RSF captures territory in El Fasher"},
 		{"capture inside a region", "M23 rebels capture Kalema, [[North Kivu]].", "M23 captures Kalema, North Kivu"},
 		{"advance", "Israeli tanks enter [[Khan Yunis]].", "Israeli forces enter Khan Yunis"},
 		{"clash", "Fighting erupts between the Sudanese army and the RSF in [[Kassala]].", "Clashes between Sudanese army and RSF in Kassala"},
+		{"clash with a clan", "Fighting erupts between Israeli troops and Lebanese clans in [[Sidon]].", "Clashes in Sidon"},
 		{"repelled attack", "Sudanese troops repel the RSF and SPLM-N at [[Kassala]].", "Clashes in Kassala"},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -52,6 +60,8 @@ func TestTitleKeepsAttribution(t *testing.T) {
 		{"claim as a noun", "The Houthis claim an attack on [[Eilat]].", "Houthis claim attack on Eilat"},
 		{"claim in a later sentence", "A drone hits [[Eilat]], Israel. The Houthis claim responsibility.", "Houthis claim drone strike on Eilat"},
 		{"claimant with a preposition in its name", "A drone hits [[Eilat]], Israel. The Islamic Resistance in Iraq claims responsibility.", "Iraqi militia claims drone strike on Eilat"},
+		{"announced strikes", "Ukraine announces several overnight drone strikes on [[Ryazan]].", "Ukraine claims drone strikes on Ryazan"},
+		{"claim for a unit", "Israel says that the Golani Brigade attacked a tunnel in [[Sidon]].", "Israel claims attack on tunnel in Sidon"},
 		{"claimed capture", "Russia says its forces have captured [[Prohres]], Ukraine.", "Russia claims capture of Prohres"},
 		{"claimed advance", "Russia says its troops have entered [[Prohres]], Ukraine.", "Russia claims advance in Prohres"},
 		{"claimed sinking", "Ukraine claims to have sunk a Russian corvette in the [[Black Sea]].", "Ukraine claims sinking of Russian corvette in the Black Sea"},
@@ -107,4 +117,16 @@ func TestTitleNamesConflictWithoutLocationOrSpecificTarget(t *testing.T) {
 	actual := requireEvent(t, "Israeli jets bomb a facility.", "Gaza war")
 
 	assert.Equal(t, "Israeli airstrike in the Gaza war", actual.Title)
+}
+
+func TestTitleNamesConflictOfInterceptionWithoutParties(t *testing.T) {
+	actual := requireEvent(t, "Two drones are intercepted.", "Red Sea crisis")
+
+	assert.Equal(t, "Drones intercepted in the Red Sea crisis", actual.Title)
+}
+
+func TestTitleKeepsTargetWhenLocationExceedsLengthLimit(t *testing.T) {
+	actual := requireEvent(t, "Ukrainian media say a Russian drone hit the Zaporizhzhia Nuclear Power Plant.")
+
+	assert.Equal(t, "Ukrainian media report Russian drone strike on nuclear power plant", actual.Title)
 }

@@ -48,11 +48,11 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		leave(s)|left … dead|injured|wounded|without; fall(s)|fell|land(s/ed) in|on|near|into; impact(s)
 		is|are|were|been reported|heard; is|are also? confirmed … killed|dead
 		occur(s/red); take(s) on water; is|are ablaze; eliminate(s/d)`},
-	{actionIntercept, `intercept(s/ed); shoot(s)|shot down; down(s/ed)`},
+	{actionIntercept, `intercept(s/ed); shoot(s)|shot down; down(s/ed); repel(s/led) … drone|missile attack(s)`},
 	{actionCapture, `
 		re? capture(s/d); recapture(s/d); seize(s/d); retake(s/n); retook; re take(s); overrun(s); liberate(s/d)
 		take(s/n)|took|regain(s/ed)|gain(s/ed)|seize(s/d)|claim(s)|retake(s/n) full|complete|back? control of|over
-		take(s/n)|took over a|the|^; take(s/n)|took the … village(s)|town(s)|city|cities|settlement(s)
+		take(s/n)|took over a|the|^; take(s) ^; take(s/n)|took the … village(s)|town(s)|city|cities|settlement(s)
 		announce(s)|claim(s)|confirm(s) the? full? capture|recapture|seizure of`},
 	{actionAdvance, `advance(s/d); enter(s/ed); encircle(s/d); surround(s); reach(es); push(es) into; cross(es/ed) into; break(s) the|a|through … siege|lines`},
 	{actionClash, `
@@ -74,6 +74,6 @@ var verbs = newPhraseTable([]phraseRow[action]{
 		announce(s)|open(s)|launch(es) an|a? investigation|inquiry|probe; is|are still; report(s/ed) no
 		is|are expected|imminent|feared|likely|possible|postponed|averted|prevented; called off; simulate(s/d); rehearse(s/d)
 		attend(s); bury; buries; mourn(s); commemorate(s); seek(s); sanction(s/ed); has|have stopped|ceased; raid siren(s)|alert(s)
-		is fired as; is fired from his|her; nearly|almost captured; is|are sending|deploying|moving|investigating|seeking
+		hit(s) a|an|its|their … high|low; is|are now … from; personnel enter; is fired as; is fired from his|her; nearly|almost captured; is|are sending|deploying|moving|investigating|seeking
 		enter(s) its|their; enter(s) into force|effect|talks; reach(es) a|an? ceasefire|peace? agreement|deal|truce`},
 })

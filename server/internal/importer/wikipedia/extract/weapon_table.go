@@ -34,8 +34,8 @@ var weapons = newPhraseTable([]phraseRow[weapon]{
 		naval|sea|maritime|marine|underwater|surface drone(s); drone boat(s); usv(s); sea baby drone(s)?
 		unmanned|uncrewed surface|underwater vehicle(s)|vessel(s); explosive laden? boat(s)`},
 	{weapon{kind: event.KindNaval, noun: "torpedo attack"}, `torpedo(es/ed)`},
-	{weapon{kind: event.KindNaval, noun: "mine explosion"}, `naval|sea|limpet mine(s)`},
-	{weapon{kind: event.KindAirstrike}, `airstrike(s); air|aerial attack(s)|bombardment(s)|bombing(s); gunfire and airstrikes`},
+	{weapon{kind: event.KindNaval, noun: "mine strike"}, `naval|sea|limpet mine(s)`},
+	{weapon{kind: event.KindAirstrike}, `airstrike(s); air|aerial attack(s)|bombardment(s)|bombing(s); gunfire and airstrikes; strikes and gunfire`},
 	{weapon{kind: event.KindAirstrike, noun: "airstrikes"}, `air|aerial strikes|raids; bombing campaign; bombers … raids`},
 	{weapon{kind: event.KindAirstrike, noun: "glide bomb attack"}, `glide bomb(s/ing)`},
 	{weapon{kind: event.KindAirstrike, noun: "airstrike"}, `
