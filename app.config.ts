@@ -105,7 +105,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-task-manager',
     'expo-web-browser',
-    '@rnmapbox/maps',
+    './plugins/withMapbox',
     './plugins/withWidgets',
     [
       'expo-notifications',

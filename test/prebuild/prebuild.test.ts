@@ -155,6 +155,10 @@ describe('Android', () => {
     );
   });
 
+  test('Gradle accepts the ProGuard file that the Mapbox library names', () => {
+    expect(readText('android/gradle.properties')).toContain('proguardAndroidTxt.disallowed=false');
+  });
+
   test('R8 keeps the constructor of the WorkManager database', () => {
     expect(readText('android/app/proguard-rules.pro')).toContain('RoomDatabase { <init>(); }');
   });
