@@ -35,16 +35,14 @@ export function EventRow({ event, time, detail, onPress, accessory }: EventRowPr
         style={[styles.row, accessory !== undefined && styles.rowBeforeAccessory]}
       >
         <View style={styles.texts}>
-          <Text variant="row" numberOfLines={4}>
-            {title}
-          </Text>
+          <Text variant="row">{title}</Text>
           <View style={styles.metadata}>
             <FrontTag frontId={theater} />
             {time !== undefined && <Text variant="metadata">{time}</Text>}
-            {time !== undefined && detail !== undefined && <Text variant="metadata">·</Text>}
             {detail !== undefined && (
               <Text variant="metadata" numberOfLines={1} style={styles.detail}>
-                {detail}
+                {time !== undefined && '· '}
+                <Text variant="metadata">{detail}</Text>
               </Text>
             )}
           </View>

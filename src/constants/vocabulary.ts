@@ -44,6 +44,8 @@ export const STAGE_NAMES = {
   impact: 'Impact',
 } as const;
 
+export const ESTIMATED_LAUNCH_CAPTION = 'Estimated launch';
+
 export const SEVERITY_LEVELS = [1, 2, 3, 4, 5] as const;
 
 export const SEVERITY_DESCRIPTIONS: Record<number, string> = {

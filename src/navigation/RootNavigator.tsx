@@ -10,7 +10,8 @@ import {
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { clearInitialURL } from 'expo-linking';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,6 +62,8 @@ export function RootNavigator(): ReactNode {
   useAutomaticRefresh();
   // Alerts and widgets follow the feed whichever tab is open.
   useFeed();
+  // Android's process outlives its activity, and the next activity would open the last link again.
+  useEffect(() => clearInitialURL, []);
 
   return (
     <NavigationContainer

@@ -14,6 +14,8 @@ import { EventHardware, EventPositions } from './EventPositions';
 import { EventTimes } from './EventTimes';
 import { SourceList } from './SourceList';
 
+const MAX_LARGE_TITLE_LENGTH = 70;
+
 export function EventCard({ event }: { event: ReportedEvent }): ReactNode {
   const { t } = useTranslation('event');
   const casualtiesAuthor = getCasualtiesAuthor(event);
@@ -21,7 +23,12 @@ export function EventCard({ event }: { event: ReportedEvent }): ReactNode {
     <View style={styles.card}>
       <View style={styles.header}>
         <KindBadge kind={event.kind} severity={event.severity} size={56} />
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text
+          variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'row' : 'title'}
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {event.title}
         </Text>
       </View>

@@ -30,6 +30,7 @@ export function SourceList({ sources, attribution }: SourceListProps): ReactNode
             key={index}
             role="link"
             label={t('openSource', { outlet: source.outlet })}
+            accessibilityHint={source.headline}
             onPress={() => openUrl(source.url)}
           >
             <Card style={styles.source}>

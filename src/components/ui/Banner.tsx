@@ -1,7 +1,9 @@
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon, type IconDefinition } from './Icon';
 import { Text } from './Text';
@@ -29,6 +31,12 @@ export function Banner({ icon, message, action }: BannerProps): ReactNode {
       {action && <TextButton {...action} />}
     </View>
   );
+}
+
+/** Reports that the user's last action failed. */
+export function ErrorBanner({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return <Banner icon={faTriangleExclamation} message={message} />;
 }
 
 const styles = StyleSheet.create({

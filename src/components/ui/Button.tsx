@@ -25,7 +25,7 @@ export function Button({ label, onPress, icon, variant = 'primary' }: ButtonProp
   return (
     <Touchable label={label} onPress={onPress} style={[styles.button, { backgroundColor: fill }]}>
       {icon && <Icon icon={icon} size={14} color={content} />}
-      <Text variant="row" color={content} style={styles.label}>
+      <Text variant="row" color={content} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -45,7 +45,11 @@ export function SettingsLinkRow({
   ...content
 }: RowContent & { value?: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable label={value ? `${content.label}, ${value}` : content.label} onPress={onPress}>
+    <Touchable
+      label={value ? `${content.label}, ${value}` : content.label}
+      accessibilityHint={content.description}
+      onPress={onPress}
+    >
       <SettingsRow {...content}>
         {value !== undefined && (
           <Text color={colors.textSecondary} numberOfLines={1} style={styles.value}>

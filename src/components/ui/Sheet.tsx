@@ -5,14 +5,10 @@ import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { colors, radii } from '@/constants/theme';
 
-export { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
-
 interface SheetProps<Content> {
   /** The sheet is open while content is not null. Pass a stable reference, such as state. */
   content: Content | null;
   renderContent: (content: Content) => ReactNode;
-  /** Set to false when the content has a vertical gesture of its own. */
-  isDraggable?: boolean;
   /** Set to false when the sheet describes what is behind it. */
   dimsBackdrop?: boolean;
   onClose: () => void;
@@ -21,7 +17,6 @@ interface SheetProps<Content> {
 export function Sheet<Content>({
   content,
   renderContent,
-  isDraggable = true,
   dimsBackdrop = true,
   onClose,
 }: SheetProps<Content>): ReactNode {
@@ -43,10 +38,10 @@ export function Sheet<Content>({
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled={isDraggable}
+      gestureEnabled
       defaultOverlayOpacity={dimsBackdrop ? 0.55 : 0.1}
       backdropProps={{ role: 'button', 'aria-label': t('close') }}
-      containerStyle={styles.container}
+      containerStyle={sheetSurfaceStyle}
       indicatorStyle={styles.indicator}
       onClose={onClose}
     >
@@ -57,13 +52,14 @@ export function Sheet<Content>({
   );
 }
 
+export const sheetSurfaceStyle = {
+  borderTopLeftRadius: radii.sheet,
+  borderTopRightRadius: radii.sheet,
+  borderTopWidth: 1,
+  borderColor: colors.cardOutline,
+  backgroundColor: colors.screen,
+};
+
 const styles = StyleSheet.create({
-  container: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.cardOutline,
-    backgroundColor: colors.screen,
-  },
   indicator: { width: 40, height: 5, marginVertical: 9, backgroundColor: colors.sheetHandle },
 });

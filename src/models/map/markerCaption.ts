@@ -1,9 +1,10 @@
+import { ESTIMATED_LAUNCH_CAPTION } from '@/constants/vocabulary';
+
 import { getDistanceKm } from '../eventGeometry';
 import type { BasemapLabel } from './bundledTiles';
 import type { MapMarker } from './markerLayout';
 import { unprojectFromWorld } from './mercator';
 
-const ESTIMATED_LAUNCH_CAPTION = 'Estimated launch';
 const MAX_CAPTION_LENGTH = 36;
 /** An exact position within this distance of a town's centre is in that town. */
 const TOWN_RADIUS_KM = 4;

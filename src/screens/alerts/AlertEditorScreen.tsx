@@ -1,10 +1,9 @@
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -49,7 +48,7 @@ export function AlertEditorScreen({ navigation, route }: ScreenProps<'AlertEdito
           <TextButton label={t('editor.save')} onPress={submitForm} />
         </View>
       </ScreenHeader>
-      {editor.hasFailed && <Banner icon={faTriangleExclamation} message={t('saveFailed')} />}
+      {editor.hasFailed && <ErrorBanner message={t('saveFailed')} />}
       <ScrollPage ref={scrollRef} automaticallyAdjustKeyboardInsets>
         {editor.isFirstRule && (
           <Text variant="metadata" style={styles.note}>

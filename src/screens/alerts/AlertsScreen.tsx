@@ -8,7 +8,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -56,7 +56,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
           action={{ label: t('openSettings'), onPress: () => Linking.openSettings() }}
         />
       )}
-      {toggle.isError && <Banner icon={faTriangleExclamation} message={t('saveFailed')} />}
+      {toggle.isError && <ErrorBanner message={t('saveFailed')} />}
       <ScrollPage contentContainerStyle={styles.content}>
         {status === 'error' && (
           <StatusMessage

@@ -30,10 +30,18 @@ export function RuleCard({ rule, onPress, onToggle }: RuleCardProps): ReactNode 
   const frontLabels =
     fronts.length === FRONT_IDS.length ? [t('allFronts')] : fronts.map((id) => FRONT_NAMES[id]);
   const hasCustomName = name !== getDefaultRuleName(fronts);
+  const threshold = fronts.length > 0 && t('threshold', { severity: minSeverity });
+  const quietHours = quietStart === quietEnd ? t('noQuietHours') : `${quietStart}–${quietEnd}`;
+  const details = [...frontLabels, threshold, quietHours, straitSummary].filter(Boolean);
 
   return (
     <Card>
-      <Touchable label={t('editRule', { name })} onPress={onPress} style={styles.content}>
+      <Touchable
+        label={t('editRule', { name })}
+        accessibilityHint={details.join(', ')}
+        onPress={onPress}
+        style={styles.content}
+      >
         <Text
           variant="row"
           color={rule.enabled ? colors.text : colors.textSecondary}
@@ -41,18 +49,15 @@ export function RuleCard({ rule, onPress, onToggle }: RuleCardProps): ReactNode 
         >
           {name}
         </Text>
-        {fronts.length > 0 && (
+        {threshold && (
           <View style={styles.line}>
             <SeverityBar severity={minSeverity} width={64} />
-            <Text variant="metadata">{t('threshold', { severity: minSeverity })}</Text>
+            <Text variant="metadata">{threshold}</Text>
           </View>
         )}
         <View style={styles.line}>
           {hasCustomName && frontLabels.map((label) => <Chip key={label} label={label} />)}
-          <Chip
-            icon={faMoon}
-            label={quietStart === quietEnd ? t('noQuietHours') : `${quietStart}–${quietEnd}`}
-          />
+          <Chip icon={faMoon} label={quietHours} />
           {rule.straitChanges && <Chip icon={faShip} color={colors.action} label={straitSummary} />}
         </View>
       </Touchable>

@@ -6,7 +6,7 @@ import { EventCard } from '@/components/eventCard/EventCard';
 import { ReplayButton } from '@/components/eventCard/ReplayButton';
 import { ShareButton } from '@/components/eventCard/ShareButton';
 import { Button } from '@/components/ui/Button';
-import { SheetScrollView } from '@/components/ui/Sheet';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import type { ReportedEvent } from '@/models/api';

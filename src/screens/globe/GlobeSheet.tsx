@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MissingEventMessage } from '@/components/eventCard/MissingEventMessage';
-import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 

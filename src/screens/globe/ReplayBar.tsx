@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glass } from '@/components/ui/Glass';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes } from '@/constants/theme';
 import { isPlaying } from '@/models/playback';
@@ -41,10 +41,11 @@ export function ReplayBar({ replay }: { replay: PlaybackController }): ReactNode
         <View style={styles.labels}>
           <Text
             variant="metadata"
-            weight="bold"
+            weight="semibold"
             color={colors.text}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.clock}
           >
             {playback ? clockText : t('replayDay')}
@@ -65,9 +66,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: 8,
     padding: 5,
-    paddingRight: 16,
+    paddingRight: 12,
   },
   playButton: {
     width: sizes.touchTarget,
@@ -78,5 +79,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
-  clock: { flexShrink: 1 },
+  clock: { flexShrink: 1, letterSpacing: -0.2 },
 });

@@ -4,7 +4,7 @@ import { launchApp, openLink } from '@test/launchApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 
-jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn(), getLinkingURL: jest.fn() }));
 
 const archivedEvent = buildEvent({ id: 'archived', occurredAt: '2024-01-03T10:00:00Z' });
 const sameDayEvent = buildEvent({ id: 'same-day', occurredAt: '2024-01-03T11:00:00Z' });

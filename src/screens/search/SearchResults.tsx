@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: 12,
     paddingTop: 14,
     paddingHorizontal: spacing.rowHorizontal,
   },

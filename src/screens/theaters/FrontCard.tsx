@@ -20,6 +20,8 @@ import { formatDate } from '@/models/timeFormat';
 import { Sparkline } from './Sparkline';
 
 const FRONT_MAP_SIZE = 92;
+/** Below this window width, divided by the font scale, a front's name needs the map's space. */
+const MIN_SCALED_WIDTH_FOR_MAP = 230;
 const SPARKLINE_WIDTH_RATIO = 0.19;
 const TREND_ICONS = { rising: faArrowTrendUp, steady: faArrowRight, easing: faArrowTrendDown };
 
@@ -30,14 +32,17 @@ interface FrontCardProps {
 }
 
 export function FrontCard({ front, events, onPress }: FrontCardProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSpaceForMap = width / fontScale >= MIN_SCALED_WIDTH_FOR_MAP;
   const { label, color, icon, comparison } = useActivitySummary(front);
   return (
     <Touchable label={[front.name, label, comparison].filter(Boolean).join(', ')} onPress={onPress}>
       <Card style={styles.card}>
-        <View style={styles.map}>
-          <FrontMap bbox={front.bbox} events={events} />
-        </View>
+        {hasSpaceForMap && (
+          <View style={styles.map}>
+            <FrontMap bbox={front.bbox} events={events} />
+          </View>
+        )}
         <View style={styles.body}>
           <View style={styles.texts}>
             <Text variant="row">{front.name}</Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SourceList } from '@/components/eventCard/SourceList';
 import { Chip } from '@/components/ui/Chip';
-import { SheetScrollView } from '@/components/ui/Sheet';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing, straitStatusColors } from '@/constants/theme';

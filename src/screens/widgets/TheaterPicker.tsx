@@ -1,8 +1,7 @@
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
@@ -34,7 +33,7 @@ export function TheaterPicker({
   return (
     <>
       <ScreenHeader title={t('content.chooseTheater')} onBack={onBack} />
-      {hasFailed && <Banner icon={faTriangleExclamation} message={t('saveFailed')} />}
+      {hasFailed && <ErrorBanner message={t('saveFailed')} />}
       <ScrollPage>
         <SettingsGroup footer={t('pickerFooter')}>
           {FRONT_IDS.map((frontId) =>
