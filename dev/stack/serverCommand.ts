@@ -17,9 +17,9 @@ export function buildServer(): void {
   });
 }
 
-/** Runs one subcommand of the server, and throws when it fails. */
+/** Runs one subcommand of the server, printing only its standard error, and throws when it fails. */
 export function runServerCommand(args: string[], env: NodeJS.ProcessEnv = process.env): void {
-  execFileSync(SERVER_BINARY, args, { env, stdio: 'inherit' });
+  execFileSync(SERVER_BINARY, args, { env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
 export function publishEditorialRecords(env: NodeJS.ProcessEnv = process.env): void {
