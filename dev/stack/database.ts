@@ -43,7 +43,7 @@ async function runStatement(
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(
-      `Cannot connect to PostgreSQL (${message || code}). Start it, or set its address in .env.`,
+      `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL (for tests, TEST_DATABASE_URL).`,
     );
   }
   try {
