@@ -24,10 +24,12 @@ var (
 		villages|towns|cities|settlements of ^; in villages|towns|cities; and ^ ^? oblasts|governorates|provinces|regions|districts|villages
 		northern|southern|eastern|western|central|north|south and northern|southern|eastern|western|central|east|west ^
 		in ^ ^? and on|at a|an; in the? ^ ^? and # … in ^; ^ and shell(s/ed)|bomb(s/ed)|struck|attack(s/ed) a|an … in ^
-		separate(d) israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
+		areas of ^ ^? and ^; separate(d) israeli|russian? drone? strikes|airstrikes|attacks|incidents`)
 	strikeCounts = newPhraseSet(`# ^? airstrikes|strikes`)
 	strikeSeries = newPhraseSet(`
 		series|wave(s) of … strikes|airstrikes|attacks; several|multiple|coordinated|scale ^? retaliatory|drone|missile? strikes|airstrikes|attacks`)
+	// partialTolls locate only some of the casualties of several attacks.
+	partialTolls     = newPhraseSet(`attacks|strikes|airstrikes … , including|with # people? killed? in a? house? in? ^`)
 	pluralSites      = newPhraseSet(siteNouns)
 	pluralParts      = newPhraseSet(partNouns)
 	singleMarkers    = newPhraseSet(`one of`)
@@ -48,7 +50,7 @@ func (r *locatedReport) isSpreadOverArea() bool {
 	isOneOfSeveral := r.extent != nil && inclusionMarkers.occursIn(r.lead[r.extent.end:r.site.start])
 	strikeCount := findMaxCount(strikeCounts, r.getClause())
 	isSeries := r.isLocatedByArea() && (strikeCount > 1 || strikeSeries.occursIn(r.getClause()))
-	return isAcross || isOneOfSeveral || isSeries || strikeCount >= severalSitesStrikeCount
+	return isAcross || isOneOfSeveral || isSeries || partialTolls.occursIn(r.lead) || strikeCount >= severalSitesStrikeCount
 }
 
 // isLocatedByArea reports whether no one town or facility contains the action.
@@ -106,7 +108,8 @@ var (
 		also reportedly? hit(s)|strike(s)|struck|striking|attack(s/ed)|bombed|target(s/ed)|destroys
 		also launch(es/ing)|carries|conducts … ` + attackNouns + `; strikes|airstrikes|explosions are also reported
 		also open(s/ed) fire on; # other people|^ are killed in a|an; also killed in separate
-		while another # … killed; another # … killed … in ^; also killed|injured in|after a|an … ` + attackNouns + `; among those hit|targeted`)
+		while another # … killed; another # … killed … in ^; also killed|injured in|after a|an … ` + attackNouns + `; among those hit|targeted
+		while # others are killed during|in|by a|an … ` + attackNouns + `; and launches|fires # rockets|missiles|drones at; , and ^ drones|missiles strike|hit`)
 	additionMarkers = newPhraseSet(`separately; elsewhere; additionally; in addition`)
 	// unrelatedActions are those of the other side or of an earlier time.
 	unrelatedActions = newPhraseSet(`in response|retaliation; respond(s/ed); retaliate(s/d); repel(s/led); earlier; yesterday; follows; comes after`)
@@ -130,7 +133,7 @@ func namesFurtherSite(sentence tokenList) bool {
 		return false
 	}
 	affirmed := negations.cutBefore(sentence)
-	isAddition := additionMarkers.startsAt(affirmed, 0) && namesAction(affirmed) && statesAttack(affirmed)
+	isAddition := additionMarkers.startsAt(affirmed, 0) && statesAttack(affirmed)
 	mainClause := commas.cutBefore(affirmed)
 	return isAddition || furtherAttacks.occursIn(affirmed) || severalSites.occursIn(mainClause) && statesAttack(mainClause)
 }

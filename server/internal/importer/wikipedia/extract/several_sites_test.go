@@ -22,6 +22,8 @@ func TestSeverityCountsSeveralSitesInOneAction(t *testing.T) {
 		{"two facilities", "Israeli jets bomb a bakery and a clinic in [[Sidon]]."},
 		{"second verb", "Hezbollah bombs [[Haifa]] and shells an outpost in Kfar Mazra, Israel."},
 		{"casualties at two locations", "Russian drones kill a sailor in the [[Black Sea]] and two farmers in [[Sumy Oblast]], Ukraine."},
+		{"part of the toll in one town", "Israeli attacks kill 20 people, including six in [[Gaza City]]."},
+		{"two areas captured", "The Sudanese army captures the areas of Kalema and Umm Hadid in [[North Darfur]]."},
 		{"two ships", "The Houthis attack two tankers in the [[Red Sea]]."},
 	} {
 		t.Run(test.name, func(t *testing.T) {
@@ -34,6 +36,10 @@ func TestSeverityCountsFurtherAttacksInItem(t *testing.T) {
 	for _, test := range []struct{ name, markup string }{
 		{"second clause", "An Israeli drone hits a car in [[Sidon]], while a separate strike wounds two in [[Beirut]]."},
 		{"second sentence", "Israeli jets bomb [[Sidon]]. Separately, shelling wounds two in [[Beirut]]."},
+		{"second sentence without a weapon", "Israeli jets bomb [[Sidon]]. Separately, a driver is killed in [[Beirut]]."},
+		{"further casualties", "An Israeli airstrike kills a man in [[Sidon]], while two others are killed in a strike on a road."},
+		{"further launch", "Hezbollah shells [[Haifa]] and fires 20 rockets at a radar post."},
+		{"further weapon", "Russian missiles hit [[Kyiv]], Ukraine, and Russian drones strike a farm."},
 		{"second target", "Israeli jets bomb [[Sidon]]. A depot near [[Beirut]] is also hit."},
 		{"count in a later sentence", "Russian drones attack [[Kyiv]], Ukraine. Officials list damage at nine locations."},
 	} {

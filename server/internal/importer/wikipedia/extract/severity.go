@@ -23,7 +23,9 @@ var (
 	// smallArms are the weapon nouns of an attack on people, not on the town where it happens.
 	smallArms = newPhraseSet(`shooting(s); gunfire; shootout; stabbing; ramming; knife; ambush(es); mine; bomb attack; car bombing`)
 	// resultingCaptures follow an attack or an advance that ends with a town captured.
-	resultingCaptures = newPhraseSet(`and|, capture(s)|recapture(s)|seize(s)|capturing|recapturing|seizing the|several|# town(s)|city|cities`)
+	resultingCaptures = newPhraseSet(`and|, capture(s)|recapture(s)|seize(s)|capturing|recapturing|seizing the|several|# town(s)|city|cities; and capture(s)|recapture(s) ^ in`)
+	// townAppositions follow the name of a captured town that has no coordinates.
+	townAppositions = newPhraseSet(`, a|an|the strategic|key|major|small|border|mining? town|city`)
 	// unnamedSettlements locate an attack in a settlement that has no article.
 	unnamedSettlements = newPhraseSet(`in a village|town; in the … refugee camp; village attack; on a neighborhood|neighbourhood`)
 	damageWords        = newPhraseSet(`hit(s/ting); struck; damage(s/d); damaging; destroy(s/ed/ing); on fire; ablaze`)
@@ -76,7 +78,8 @@ func (r *locatedReport) isTownCaptured() bool {
 	}
 	object, captured := r.getPatientPhrase(), cmp.Or(r.locality, r.site)
 	isTownObject := captured != nil && captured.scale == scaleTown && captured.relation == relationOn
-	return (townMarkers.occursIn(object) || isTownObject) && !villageMarkers.occursIn(object) && !partitives.occursIn(object)
+	isCalledTown := townMarkers.occursIn(object) || townAppositions.startsAt(r.lead, r.predicate.start+len(object))
+	return (isCalledTown || isTownObject) && !villageMarkers.occursIn(object) && !partitives.occursIn(object)
 }
 
 // isSignificantTarget reports whether a town, a facility or a ship was attacked.

@@ -25,6 +25,8 @@ func TestSeverityFollowsScale(t *testing.T) {
 		{"many strikes", "Israel conducts 40 airstrikes in [[Lebanon]].", 4},
 		{"town captured", "The Arakan Army captures the town of [[Lashio]].", 4},
 		{"town captured after an advance", "The Sudanese army advances in [[North Darfur]] and captures the town of Kalema.", 4},
+		{"captured name described as a town", "M23 rebels capture Kalema, a town in [[North Kivu]].", 4},
+		{"named capture after an advance", "M23 rebels advance on [[Goma]] and capture Kalema in [[North Kivu]].", 4},
 		{"whole region captured", "Russian forces capture the entirety of [[Donetsk Oblast]], Ukraine.", 4},
 		{"ship sunk", "The Houthis sink a tanker in the [[Red Sea]].", 4},
 		{"crewed aircraft downed", "A Ukrainian helicopter is shot down near [[Sumy]].", 4},
