@@ -1,6 +1,6 @@
 import { buildEvent, buildFront, buildSource } from '@test/builders';
 
-import { parseEventLookup, parseEvents, parseFeed } from './apiParsing';
+import { parseEventLookup, parseEvents, parseFeed, parseSearchEntries } from './apiParsing';
 
 const validEvent = buildEvent();
 const malformedEvent = { ...validEvent, severity: 'high' };
@@ -60,4 +60,13 @@ test('parseFeed ignores an unknown front', () => {
 
 test('parseEventLookup does not read a proxy’s 404 page as an unknown event', () => {
   expect(() => parseEventLookup(404, '<h1>Not Found</h1>')).toThrow();
+});
+
+test('parseSearchEntries skips a malformed entry', async () => {
+  const { id, theater, kind, severity, title } = validEvent;
+  const expected = { id, theater, kind, severity, title, date: '2024-01-15' };
+
+  const actual = await parseSearchEntries([{ id: 'malformed' }, expected], jest.fn());
+
+  expect(actual).toEqual([expected]);
 });

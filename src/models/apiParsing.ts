@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import type { DayIndexEntry, Feed, ReportedEvent } from './api';
+import type { DayIndexEntry, Feed, ReportedEvent, SearchEntry } from './api';
+import { visitInBatches } from './batches';
 import {
   zApiError,
   zDayIndexEntry,
@@ -8,6 +9,7 @@ import {
   zFront,
   zReportedEvent,
   zRetraction,
+  zSearchEntry,
   zStrait,
 } from './generated/zod.gen';
 
@@ -24,6 +26,10 @@ export const eventSchema = zReportedEvent.extend({ kind: zEventKind.catch('other
 const listSchema = z.array(z.unknown());
 const feedSchema = z.object({ events: listSchema, fronts: listSchema, straits: listSchema });
 
+function formatSkipReason(index: number, error: z.ZodError): string {
+  return `Skipped record at index ${index}: ${z.prettifyError(error)}`;
+}
+
 /** Returns the valid records of a list and logs each other one. Throws when body is not a list. */
 export function parseRecords<Parsed>(
   schema: z.ZodType<Parsed>,
@@ -33,7 +39,7 @@ export function parseRecords<Parsed>(
   return listSchema.parse(body).flatMap((record, index) => {
     const result = schema.safeParse(record);
     if (result.success) return [result.data];
-    logWarning(`Skipped record at index ${index}: ${z.prettifyError(result.error)}`);
+    logWarning(formatSkipReason(index, result.error));
     return [];
   });
 }
@@ -59,6 +65,20 @@ export function parseFeed(body: unknown, logWarning: LogWarning): Feed {
 
 export function parseDayIndex(body: unknown, logWarning: LogWarning): DayIndexEntry[] {
   return parseRecords(zDayIndexEntry, body, logWarning);
+}
+
+/** Works in batches, because validating a whole year at once would delay keystrokes. */
+export async function parseSearchEntries(
+  body: unknown,
+  logWarning: LogWarning,
+): Promise<SearchEntry[]> {
+  const entries: SearchEntry[] = [];
+  await visitInBatches(listSchema.parse(body), (record, index) => {
+    const result = zSearchEntry.safeParse(record);
+    if (result.success) entries.push(result.data);
+    else logWarning(formatSkipReason(index, result.error));
+  });
+  return entries;
 }
 
 /** Throws when body is not the API's own, such as a proxy's error page. */

@@ -4,8 +4,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { KIND_NAMES } from '@/constants/vocabulary';
 
 import type { EventKind, FrontId, SearchEntry } from './api';
-
-const ENTRIES_PER_TASK = 500;
+import { visitInBatches } from './batches';
 
 export interface SearchQuery {
   text: string;
@@ -37,15 +36,13 @@ function getSearchableText(entry: SearchEntry): string {
   return [title, locationName, ...hardwareLabels, KIND_NAMES[kind]].join(' ');
 }
 
-/** Works in short tasks, so that typing stays responsive meanwhile. */
 async function buildPostings(entries: SearchEntry[]): Promise<Postings> {
   const postings: Postings = new SearchableMap();
-  for (const [index, entry] of entries.entries()) {
-    if (index % ENTRIES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+  await visitInBatches(entries, (entry, index) => {
     for (const term of splitIntoTerms(getSearchableText(entry))) {
       postings.fetch(term, () => []).push(index);
     }
-  }
+  });
   return postings;
 }
 

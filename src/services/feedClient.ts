@@ -8,7 +8,7 @@ import {
   parseEventLookup,
   parseEvents,
   parseFeed,
-  parseRecords,
+  parseSearchEntries,
 } from '@/models/apiParsing';
 import {
   buildDayFilePath,
@@ -17,7 +17,6 @@ import {
   FEED_PATH,
   REQUEST_TIMEOUT_MS,
 } from '@/models/apiRequests';
-import { zSearchEntry } from '@/models/generated/zod.gen';
 
 export interface TaggedBody<Body> {
   body: Body;
@@ -64,11 +63,14 @@ export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedC
   async function fetchIfChanged<Body>(
     path: string,
     etag: string | null,
-    parseBody: (body: unknown, logWarning: LogWarning) => Body,
+    parseBody: (body: unknown, logWarning: LogWarning) => Body | Promise<Body>,
   ): Promise<TaggedBody<Body> | null> {
     const response = await sendRequest(path, etag ? [HttpStatusCode.NotModified] : [], etag);
     if (response.status === HttpStatusCode.NotModified) return null;
-    return { body: parseBody(response.data, logWarning), etag: response.headers.etag ?? null };
+    return {
+      body: await parseBody(response.data, logWarning),
+      etag: response.headers.etag ?? null,
+    };
   }
 
   return {
@@ -80,9 +82,7 @@ export function createFeedClient(baseUrl: string, logWarning: LogWarning): FeedC
     },
     async fetchSearchYear(year, etag) {
       try {
-        return await fetchIfChanged(`/search/${year}.json`, etag, (body) =>
-          parseRecords(zSearchEntry, body, logWarning),
-        );
+        return await fetchIfChanged(`/search/${year}.json`, etag, parseSearchEntries);
       } catch (error) {
         const hasNoEvents = isAxiosError(error) && error.status === HttpStatusCode.NotFound;
         if (hasNoEvents) return { body: [], etag: null };
