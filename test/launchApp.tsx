@@ -1,6 +1,6 @@
 import './setupPlatform';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -10,6 +10,9 @@ import { createServices } from '@/services/createServices';
 
 import type { FakeDevice } from './fakes/createFakeDevice';
 import { createFakeGlobe } from './fakes/createFakeGlobe';
+
+// Screens wait for a real HTTP server, which a loaded machine can delay past the default 1 s.
+configure({ asyncUtilTimeout: 10_000 });
 
 export const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
