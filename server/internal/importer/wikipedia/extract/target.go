@@ -20,8 +20,9 @@ const (
 
 // target is what was attacked, in the item's own words.
 type target struct {
-	class targetClass
-	noun  string
+	class    targetClass
+	noun     string
+	shipName string
 	// owner is nil unless the item names it directly before the noun.
 	owner *actor
 	// start is the index of the noun in the lead sentence.
@@ -88,10 +89,11 @@ func (r *report) findTarget() target {
 			continue
 		}
 		described := target{
-			class: found.value,
-			noun:  r.formatTargetNoun(clause[found.start:found.end]),
-			owner: findAdjacentOwner(clause, found.start),
-			start: r.predicate.subjectStart + found.start,
+			class:    found.value,
+			noun:     r.formatTargetNoun(clause[found.start:found.end]),
+			shipName: r.findShipName(clause, found),
+			owner:    findAdjacentOwner(clause, found.start),
+			start:    r.predicate.subjectStart + found.start,
 		}
 		if described.class == targetShip && isOneOfPlural(clause, found.start) {
 			described.noun = strings.TrimSuffix(described.noun, "s")

@@ -9,7 +9,7 @@ func (r *locatedReport) formatCapture(level detail) string {
 	}
 	object, ok := r.formatDirectObject(level)
 	if !ok {
-		object = joinWords(cmp.Or(r.target.noun, "territory"), r.formatWhere(level))
+		object = joinWords(cmp.Or(r.target.formatNoun(level), "territory"), r.formatWhere(level))
 	}
 	switch {
 	case r.isOwnClaim():

@@ -87,7 +87,7 @@ func (r *locatedReport) formatShootdown(level detail) string {
 var singleSinkings = newPhraseSet(`one … sink(s/ing)|sunk|sank; sinking one`)
 
 func (r *locatedReport) formatSinking(level detail) string {
-	ship := joinWords(r.target.owner.getAdjective(), r.target.noun)
+	ship := joinWords(r.target.owner.getAdjective(), r.target.formatNoun(level))
 	if singleSinkings.occursIn(r.body) {
 		ship = strings.TrimSuffix(ship, "s")
 	}

@@ -57,11 +57,11 @@ func (r *locatedReport) formatTarget(level detail) string {
 	case level == detailNoTarget, level == detailTownOnly, isNamed, r.extent != nil, named != nil && r.isTargetElsewhere(*named):
 		return ""
 	case r.target.owner != nil && r.target.owner != r.attacker:
-		return joinWords(r.target.owner.adjective, r.target.noun)
+		return joinWords(r.target.owner.adjective, r.target.formatNoun(level))
 	case genericTargets.startsAt(tokenizeText(r.target.noun), 0):
 		return ""
 	default:
-		return r.target.noun
+		return r.target.formatNoun(level)
 	}
 }
 
