@@ -12,6 +12,11 @@ export function getStageDescription(event: ReportedEvent, stage: EventStage): st
   return stage.description ?? (stage.type === 'launch' ? undefined : event.locationName);
 }
 
+/** Describes an event without coordinates, whose report may still name a country or an ocean. */
+export function getAreaDescription({ locationName }: ReportedEvent): string | undefined {
+  return locationName && `${locationName}; no exact position`;
+}
+
 export function getHardwareLabel({ type, side }: HardwareRef): string {
   return side ? `${HARDWARE_NAMES[type]} · ${side}` : HARDWARE_NAMES[type];
 }

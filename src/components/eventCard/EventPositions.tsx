@@ -7,7 +7,12 @@ import { HARDWARE_GLYPHS } from '@/constants/glyphs';
 import { colors, markerColors } from '@/constants/theme';
 import type { ReportedEvent } from '@/models/api';
 import { getEventStages } from '@/models/eventGeometry';
-import { getHardwareLabel, getStageDescription, getStageLabel } from '@/models/eventLabels';
+import {
+  getAreaDescription,
+  getHardwareLabel,
+  getStageDescription,
+  getStageLabel,
+} from '@/models/eventLabels';
 
 import { StageGlyph } from '../StageGlyph';
 import { Card } from '../ui/Card';
@@ -26,7 +31,7 @@ export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
         <PositionRow
           glyph={<Icon icon={faLocationDot} color={colors.iconInactive} />}
           label={t('locationNotReported')}
-          value={event.locationName}
+          value={getAreaDescription(event)}
         />
       )}
       {stages.map((stage, index) => (

@@ -39,6 +39,12 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   },
 );
 
+test('does not present the area of an event without coordinates as its position', async () => {
+  await openStrikeDetail({ launch: null, impact: null, locationName: 'Yemen' });
+
+  expect(screen.getByText('Yemen; no exact position')).toBeOnTheScreen();
+});
+
 test('shows a note instead of the map and the replay button without coordinates', async () => {
   await openStrikeDetail({ launch: null, impact: null });
 

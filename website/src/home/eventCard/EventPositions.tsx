@@ -5,7 +5,12 @@ import type { ReactNode } from 'react';
 
 import type { ReportedEvent } from '@/models/api';
 import { getEventStages } from '@/models/eventGeometry';
-import { getHardwareLabel, getStageDescription, getStageLabel } from '@/models/eventLabels';
+import {
+  getAreaDescription,
+  getHardwareLabel,
+  getStageDescription,
+  getStageLabel,
+} from '@/models/eventLabels';
 
 import { CardSection } from '../../components/CardSection';
 import { HardwareGlyph, StageGlyph } from '../../components/glyphs';
@@ -19,7 +24,7 @@ export function EventPositions({ event }: { event: ReportedEvent }): ReactNode {
       <CardSection title="Positions">
         <ol className="positions card">
           {stages.length === 0 && (
-            <PositionRow label="Location not reported" value={event.locationName}>
+            <PositionRow label="Location not reported" value={getAreaDescription(event)}>
               <Icon icon={faLocationDot} />
             </PositionRow>
           )}
